@@ -1,0 +1,13 @@
+// Package dto declares the API's request and response bodies. Their tags hold the input
+// rules: huma enforces them, and the app's types and form limits are generated from them.
+package dto
+
+import "github.com/danielgtaylor/huma/v2"
+
+func newEnumSchema[T ~string](values ...T) *huma.Schema {
+	schema := &huma.Schema{Type: huma.TypeString}
+	for _, value := range values {
+		schema.Enum = append(schema.Enum, string(value))
+	}
+	return schema
+}

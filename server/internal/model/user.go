@@ -1,0 +1,34 @@
+// Package model declares the GORM row types. The migrations define the schema.
+package model
+
+import (
+	"time"
+
+	"yardlight/server/internal/dto"
+)
+
+// User is an account and its settings.
+type User struct {
+	ID                  string
+	Email               string
+	EmailVerified       bool
+	PasswordHash        *string
+	DisplayName         string
+	TimeZone            string
+	QuietStart          *string
+	QuietEnd            *string
+	AutoReturnMin       int
+	NotifyNearby        bool
+	NotifyMessages      bool
+	NotifyPlans         bool
+	MembershipEndReason *dto.MembershipEndReason
+	CreatedAt           time.Time
+}
+
+// Session is the row that a JWT names. Deleting it revokes the JWT.
+type Session struct {
+	ID         string
+	UserID     string
+	CreatedAt  time.Time
+	LastUsedAt time.Time
+}

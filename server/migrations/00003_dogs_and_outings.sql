@@ -1,0 +1,49 @@
+-- +goose Up
+CREATE TABLE dogs (
+  id TEXT PRIMARY KEY,
+  household_id TEXT NOT NULL REFERENCES households ON DELETE CASCADE,
+  name TEXT NOT NULL,
+  notes TEXT NOT NULL,
+  reactivity TEXT NOT NULL,
+  ear_shape TEXT NOT NULL,
+  coat TEXT NOT NULL,
+  archived BOOLEAN NOT NULL,
+  state TEXT NOT NULL,
+  state_changed_at DATETIME NOT NULL,
+  state_changed_by TEXT REFERENCES users ON DELETE SET NULL,
+  created_at DATETIME NOT NULL
+);
+CREATE INDEX dogs_household_id ON dogs (household_id);
+CREATE INDEX dogs_state_changed_by ON dogs (state_changed_by);
+
+CREATE TABLE trigger_links (
+  id TEXT PRIMARY KEY,
+  from_dog_id TEXT NOT NULL REFERENCES dogs ON DELETE CASCADE,
+  to_dog_id TEXT NOT NULL REFERENCES dogs ON DELETE CASCADE,
+  created_by TEXT REFERENCES users ON DELETE SET NULL,
+  UNIQUE (from_dog_id, to_dog_id)
+);
+CREATE INDEX trigger_links_to_dog_id ON trigger_links (to_dog_id);
+CREATE INDEX trigger_links_created_by ON trigger_links (created_by);
+
+CREATE TABLE outings (
+  id TEXT PRIMARY KEY,
+  dog_id TEXT NOT NULL REFERENCES dogs ON DELETE CASCADE,
+  household_id TEXT NOT NULL REFERENCES households ON DELETE CASCADE,
+  started_at DATETIME NOT NULL,
+  started_by TEXT REFERENCES users ON DELETE SET NULL,
+  auto_return_at DATETIME NOT NULL,
+  ended_at DATETIME,
+  end_reason TEXT,
+  overlap_overridden BOOLEAN NOT NULL
+);
+CREATE UNIQUE INDEX outings_open_dog_id ON outings (dog_id) WHERE ended_at IS NULL;
+CREATE INDEX outings_open_auto_return_at ON outings (auto_return_at) WHERE ended_at IS NULL;
+CREATE INDEX outings_dog_id_started_at ON outings (dog_id, started_at);
+CREATE INDEX outings_household_id_started_at ON outings (household_id, started_at, id);
+CREATE INDEX outings_started_by ON outings (started_by);
+
+-- +goose Down
+DROP TABLE outings;
+DROP TABLE trigger_links;
+DROP TABLE dogs;
