@@ -1,0 +1,36 @@
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+const globals = require('globals');
+
+module.exports = [
+  { ignores: ['.cache/', 'android/', 'ios/', 'server/', '**/build/', '**/*.generated.ts'] },
+  ...reactNativeConfig,
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['src/**', 'index.js'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'lucide-react-native',
+              message: 'The index adds 2.3 MB. Import lucide-react-native/icons/<name>.',
+              allowTypeImports: true,
+            },
+          ],
+          patterns: [
+            { group: ['**/dev/**', '**/test/**'], message: 'Fakes are passed in as `platform`.' },
+          ],
+        },
+      ],
+    },
+  },
+  { files: ['*.config.js', 'scripts/**', 'e2e/**'], languageOptions: { globals: globals.node } },
+];

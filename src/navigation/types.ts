@@ -1,0 +1,48 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  /** letOutDogIds starts a let-out, which opens the conflict sheet when there is a conflict. */
+  Home: { letOutDogIds?: string[] } | undefined;
+  Schedule: undefined;
+  Circle: undefined;
+  Household: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  SignUp: { email?: string } | undefined;
+  EmailCode: { email: string; purpose: 'signIn' | 'resetPassword' };
+  NewPassword: undefined;
+  Onboarding: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Activity: undefined;
+  AddCircle: { mode: 'create' | 'join'; code?: string };
+  ChangePassword: undefined;
+  DogEditor: { dogId?: string } | undefined;
+  HouseholdEditor: undefined;
+  /** Without circleId, opens the selected circle, or one that toHouseholdId is in. */
+  Messages: { circleId?: string; toHouseholdId?: string } | undefined;
+  NotificationPermission: undefined;
+  /** planId edits a plan; the other parameters prefill a new one. */
+  PlanEditor:
+    | { planId?: string; dogId?: string; date?: string; startTime?: string; durationMin?: number }
+    | undefined;
+  Profile: undefined;
+  Reports: { circleId: string };
+  Settings: undefined;
+  /** Marks trigger dogs for dogId, or for each of the household's dogs. */
+  TriggerSetup: { dogId?: string } | undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
