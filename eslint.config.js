@@ -32,5 +32,6 @@ module.exports = [
       ],
     },
   },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
   { files: ['*.config.js', 'scripts/**', 'e2e/**'], languageOptions: { globals: globals.node } },
 ];

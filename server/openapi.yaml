@@ -70,6 +70,21 @@ components:
         - createdAt
         - householdIds
       type: object
+    ClientFrame:
+      additionalProperties: false
+      properties:
+        deliveryId:
+          type: string
+        token:
+          type: string
+        type:
+          enum:
+            - authenticate
+            - acknowledge
+          type: string
+      required:
+        - type
+      type: object
     Conflict:
       additionalProperties: false
       properties:
@@ -824,6 +839,60 @@ components:
         - neighbors
         - triggerLinks
       type: object
+    PushPayload:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+        circleId:
+          type: string
+        createdAt:
+          format: date-time
+          type: string
+        deliveryId:
+          description: Unique per payload; the device acknowledges it.
+          type: string
+        dogId:
+          description: The recipient's own dog that the buttons act on.
+          type: string
+        expiresAt:
+          format: date-time
+          type: string
+        id:
+          description: "A notification replaces an earlier one or a local reminder with this id: own-dog:{dogId}, still-out:{outingId}, wait:{dogId}, plan:{planId}:{YYYY-MM-DD}."
+          type: string
+        outingId:
+          description: That dog's open outing.
+          type: string
+        silent:
+          description: Display without sound or vibration.
+          type: boolean
+        title:
+          type: string
+        type:
+          enum:
+            - ownDogOut
+            - ownDogIn
+            - memberJoined
+            - stillOut
+            - nearbyDogOut
+            - conflictingDogOut
+            - dogWaiting
+            - allClear
+            - message
+            - report
+            - planReminder
+          type: string
+      required:
+        - deliveryId
+        - id
+        - type
+        - title
+        - body
+        - silent
+        - createdAt
+        - expiresAt
+      type: object
     RegisterDeviceRequest:
       additionalProperties: false
       properties:
@@ -863,6 +932,21 @@ components:
           type: string
       required:
         - items
+      type: object
+    ServerFrame:
+      additionalProperties: false
+      properties:
+        payload:
+          $ref: "#/components/schemas/PushPayload"
+        type:
+          enum:
+            - ready
+            - sync
+            - heartbeat
+            - push
+          type: string
+      required:
+        - type
       type: object
     Session:
       additionalProperties: false
@@ -2348,3 +2432,16 @@ paths:
       security:
         - bearer: []
       summary: Delete a trigger link
+  /ws:
+    get:
+      operationId: openWebSocket
+      responses:
+        "101":
+          content:
+            application/json:
+              schema:
+                oneOf:
+                  - $ref: "#/components/schemas/ClientFrame"
+                  - $ref: "#/components/schemas/ServerFrame"
+          description: JSON text frames in both directions
+      summary: Open the WebSocket

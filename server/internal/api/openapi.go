@@ -1,12 +1,9 @@
 package api
 
 import (
-	"reflect"
-
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/gofiber/fiber/v2"
 
-	"yardlight/server/internal/dto"
 	"yardlight/server/internal/problem"
 )
 
@@ -26,10 +23,7 @@ func newHumaConfig() huma.Config {
 	return config
 }
 
-// GenerateOpenAPI returns the OpenAPI document as YAML, with the WebSocket frames among its schemas.
+// GenerateOpenAPI returns the OpenAPI document as YAML.
 func GenerateOpenAPI() ([]byte, error) {
-	document := new(handlers).registerRoutes(fiber.New()).OpenAPI()
-	document.Components.Schemas.Schema(reflect.TypeFor[dto.ClientFrame](), true, "")
-	document.Components.Schemas.Schema(reflect.TypeFor[dto.ServerFrame](), true, "")
-	return document.YAML()
+	return new(handlers).registerRoutes(fiber.New()).OpenAPI().YAML()
 }

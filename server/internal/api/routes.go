@@ -22,5 +22,6 @@ func (h *handlers) registerRoutes(server *fiber.App) huma.API {
 	h.registerMessageRoutes(router)
 	h.registerSyncRoutes(router)
 	h.registerHealthRoutes(router)
+	documentWebSocket(router.OpenAPI())
 	return router
 }
