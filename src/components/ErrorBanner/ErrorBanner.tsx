@@ -1,0 +1,16 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { Banner } from '../Banner/Banner';
+
+interface ErrorBannerProps {
+  /** Renders nothing without a message. */
+  message: string | null | undefined;
+  onRetry?(): void;
+}
+
+export function ErrorBanner({ message, onRetry }: ErrorBannerProps) {
+  if (!message) {
+    return null;
+  }
+  const action = onRetry && { label: 'Try again', onPress: onRetry };
+  return <Banner tone="error" icon={CircleAlert} message={message} action={action} />;
+}

@@ -1,0 +1,20 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import type { ColorName } from '../../constants/colors';
+import { useTheme } from '../../hooks/useTheme';
+
+interface IconProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  size?: number;
+}
+
+/** Decorative: the control or text beside it carries the accessible name. */
+export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} />
+    </View>
+  );
+}
