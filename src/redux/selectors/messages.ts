@@ -1,0 +1,55 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Message } from '../../types/api';
+import { shareResults } from '../../utils/structuralSharing';
+import type { RootState } from '../rootReducer';
+import type { ReadMarker } from '../slices/preferencesSlice';
+import { selectCircles } from './circles';
+import { EMPTY_ARRAY } from './empty';
+import { selectHouseholdId } from './household';
+
+const selectMessagesByCircleId = createSelector(
+  [selectCircles, (state: RootState) => state.snapshot.messages],
+  shareResults((circles, messages) =>
+    Object.fromEntries(
+      circles.map(({ id }) => [id, messages.filter(message => message.circleId === id)]),
+    ),
+  ),
+);
+
+/** The circle's latest 50 messages, newest first. */
+export const selectCircleMessages = (state: RootState, circleId: string): Message[] =>
+  selectMessagesByCircleId(state)[circleId] ?? EMPTY_ARRAY;
+
+export const selectMessageDraft = (state: RootState, circleId: string) =>
+  state.preferences.account.messageDrafts[circleId] ?? '';
+
+/** Also compares createdAt, because the marked message can be deleted or hidden. */
+function getMessagesAfter(messages: Message[], marker: ReadMarker): Message[] {
+  const markerIndex = messages.findIndex(
+    ({ id, createdAt }) => id === marker.id || Date.parse(createdAt) < Date.parse(marker.createdAt),
+  );
+  return markerIndex === -1 ? messages : messages.slice(0, markerIndex);
+}
+
+/** Counts other households' unread messages, keyed by circleId. Erased messages do not count. */
+export const selectUnreadCounts = createSelector(
+  [
+    selectMessagesByCircleId,
+    (state: RootState) => state.preferences.account.readMarkers,
+    selectHouseholdId,
+  ],
+  shareResults((messagesByCircleId, readMarkers, householdId) => {
+    const unreadCounts: Record<string, number> = {};
+    for (const [circleId, messages] of Object.entries(messagesByCircleId)) {
+      const marker = readMarkers[circleId];
+      const newMessages = marker ? getMessagesAfter(messages, marker) : messages;
+      unreadCounts[circleId] = newMessages.filter(
+        message => message.fromUserId && message.fromHouseholdId !== householdId,
+      ).length;
+    }
+    return unreadCounts;
+  }),
+);
+
+export const selectTotalUnreadCount = (state: RootState) =>
+  Object.values(selectUnreadCounts(state)).reduce((total, count) => total + count, 0);

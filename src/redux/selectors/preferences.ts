@@ -1,0 +1,12 @@
+import type { RootState } from '../rootReducer';
+
+export const selectAppearance = (state: RootState) => state.preferences.device.appearance;
+
+export const selectPendingInvitation = (state: RootState) =>
+  state.preferences.device.pendingInvitation;
+
+export const selectHasSeenNotificationExplainer = (state: RootState) =>
+  state.preferences.device.hasSeenNotificationExplainer;
+
+export const selectHasSkippedCircleStep = (state: RootState) =>
+  state.preferences.account.hasSkippedCircleStep;

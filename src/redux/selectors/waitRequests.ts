@@ -1,0 +1,53 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { WaitRequest } from '../../types/api';
+import { toServerInstant } from '../../utils/clockOffset';
+import { shareResults } from '../../utils/structuralSharing';
+import { WAIT_REQUEST_DURATION_MS } from '../queueEntry';
+import type { RootState } from '../rootReducer';
+import { selectClockOffsetMs } from './connection';
+import { findConflicts, selectNearbyDogs } from './dogStates';
+import { EMPTY_ARRAY } from './empty';
+import { selectHouseholdId } from './household';
+import { selectQueueEntries } from './queue';
+
+const selectServerWaitRequests = (state: RootState): WaitRequest[] =>
+  state.snapshot.dogStatus?.waitRequests ?? EMPTY_ARRAY;
+
+/**
+ * Own and neighbors' requests with the queue applied, oldest first.
+ * Offline, a request stays past its expiresAt, so compare that with the current time.
+ */
+export const selectWaitRequests = createSelector(
+  [
+    selectServerWaitRequests,
+    selectQueueEntries,
+    selectNearbyDogs,
+    selectHouseholdId,
+    selectClockOffsetMs,
+  ],
+  shareResults((serverRequests, entries, nearbyDogs, householdId, clockOffsetMs) => {
+    const requests = new Map(serverRequests.map(request => [request.dogId, request]));
+    for (const { kind, dogId, pressedAt } of entries) {
+      if (kind === 'letOut' || kind === 'stopWaiting') {
+        requests.delete(dogId);
+      } else if (kind === 'startWaiting' && householdId) {
+        requests.set(dogId, {
+          dogId,
+          householdId,
+          createdAt: toServerInstant(pressedAt, clockOffsetMs),
+          expiresAt: toServerInstant(pressedAt + WAIT_REQUEST_DURATION_MS, clockOffsetMs),
+          blockingDogIds: findConflicts(nearbyDogs, [dogId]).map(conflict => conflict.dogId),
+          precedingDogIds: [],
+        });
+      }
+    }
+    return Array.from(requests.values());
+  }),
+);
+
+export const selectOwnWaitRequests = createSelector(
+  [selectWaitRequests, selectHouseholdId],
+  shareResults((requests, householdId) =>
+    requests.filter(request => request.householdId === householdId),
+  ),
+);

@@ -1,0 +1,97 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Message } from '../../types/api';
+import type { InvitationKind } from '../../utils/codes';
+import { stateRestored } from '../storedState';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+export interface Invitation {
+  kind: InvitationKind;
+  code: string;
+}
+
+export type ReadMarker = Pick<Message, 'id' | 'createdAt'>;
+
+export interface PreferencesState {
+  /** Kept when the user changes. */
+  device: {
+    appearance: Appearance;
+    pendingInvitation: Invitation | null;
+    hasSeenNotificationExplainer: boolean;
+  };
+  /** Cleared when the user changes. The records are keyed by circleId. */
+  account: {
+    selectedCircleId: string | null;
+    hasSkippedCircleStep: boolean;
+    readMarkers: Partial<Record<string, ReadMarker>>;
+    messageDrafts: Partial<Record<string, string>>;
+  };
+}
+
+const initialState: PreferencesState = {
+  device: { appearance: 'system', pendingInvitation: null, hasSeenNotificationExplainer: false },
+  account: {
+    selectedCircleId: null,
+    hasSkippedCircleStep: false,
+    readMarkers: {},
+    messageDrafts: {},
+  },
+};
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    appearanceChanged({ device }, action: PayloadAction<Appearance>) {
+      device.appearance = action.payload;
+    },
+    invitationReceived({ device }, action: PayloadAction<Invitation>) {
+      device.pendingInvitation = action.payload;
+    },
+    invitationCleared({ device }) {
+      device.pendingInvitation = null;
+    },
+    notificationExplainerSeen({ device }) {
+      device.hasSeenNotificationExplainer = true;
+    },
+    circleSelected({ account }, action: PayloadAction<string>) {
+      account.selectedCircleId = action.payload;
+    },
+    circleStepSkipped({ account }) {
+      account.hasSkippedCircleStep = true;
+    },
+    /** Marks the message, and every older one in its circle, as read. */
+    messageRead({ account }, action: PayloadAction<Message>) {
+      const { id, circleId, createdAt } = action.payload;
+      const marker = account.readMarkers[circleId];
+      if (!marker || (marker.id !== id && Date.parse(createdAt) >= Date.parse(marker.createdAt))) {
+        account.readMarkers[circleId] = { id, createdAt };
+      }
+    },
+    messageDraftChanged({ account }, action: PayloadAction<{ circleId: string; text: string }>) {
+      account.messageDrafts[action.payload.circleId] = action.payload.text;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(stateRestored, (state, { payload }) => {
+      // The link that launched the app can arrive before storage has been read.
+      const launchInvitation = state.device.pendingInvitation;
+      Object.assign(state.device, payload.preferences?.device);
+      Object.assign(state.account, payload.preferences?.account);
+      if (launchInvitation) {
+        state.device.pendingInvitation = launchInvitation;
+      }
+    });
+  },
+});
+
+export const {
+  appearanceChanged,
+  invitationReceived,
+  invitationCleared,
+  notificationExplainerSeen,
+  circleSelected,
+  circleStepSkipped,
+  messageRead,
+  messageDraftChanged,
+} = preferencesSlice.actions;

@@ -1,0 +1,106 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Conflict, DogState, WaitRequest } from '../../types/api';
+import type { QueueEntry } from '../queueEntry';
+import { stateRestored } from '../storedState';
+
+export interface ConflictPrompt {
+  /** The own dogs whose let-out awaits the user's choice. */
+  dogIds: string[];
+  conflicts: Conflict[];
+}
+
+export interface Acknowledgement {
+  entry: QueueEntry;
+  cursorAtSend: string | null;
+  dogState?: DogState;
+  waitRequest?: WaitRequest;
+}
+
+interface StateChangeQueueState {
+  entries: QueueEntry[];
+  /** Device time of each dog's last let-out, bring-in or extension, keyed by dogId. */
+  lastPressedAt: Partial<Record<string, number>>;
+  conflictPrompt: ConflictPrompt | null;
+}
+
+const initialState: StateChangeQueueState = {
+  entries: [],
+  lastPressedAt: {},
+  conflictPrompt: null,
+};
+
+function removeEntry(
+  state: StateChangeQueueState,
+  { payload }: { payload: { entry: QueueEntry } },
+) {
+  state.entries = state.entries.filter(({ id }) => id !== payload.entry.id);
+}
+
+function mergePrompts(first: ConflictPrompt | null, second: ConflictPrompt): ConflictPrompt {
+  const dogIds = new Set([...(first?.dogIds ?? []), ...second.dogIds]);
+  const conflicts = [...(first?.conflicts ?? []), ...second.conflicts];
+  const conflictsByDogId = new Map(conflicts.map(conflict => [conflict.dogId, conflict]));
+  return { dogIds: Array.from(dogIds), conflicts: Array.from(conflictsByDogId.values()) };
+}
+
+export const stateChangeQueueSlice = createSlice({
+  name: 'stateChangeQueue',
+  initialState,
+  reducers: {
+    entriesEnqueued(state, { payload: entries }: PayloadAction<QueueEntry[]>) {
+      for (const entry of entries) {
+        state.entries.push(entry);
+        if ('outingId' in entry) {
+          state.lastPressedAt[entry.dogId] = entry.pressedAt;
+        }
+      }
+    },
+    entryAcknowledged(state, action: PayloadAction<Acknowledgement>) {
+      removeEntry(state, action);
+    },
+    entryDropped(state, action: PayloadAction<{ entry: QueueEntry; noticeText?: string }>) {
+      removeEntry(state, action);
+    },
+    /** Withdraws the unsent outings of the refused entry's press, so that they share one prompt. */
+    overlapReported(
+      state,
+      { payload }: PayloadAction<{ entry: QueueEntry; conflicts: Conflict[] }>,
+    ) {
+      for (const letOut of [...state.entries]) {
+        if (letOut.kind !== 'letOut' || letOut.pressedAt !== payload.entry.pressedAt) {
+          continue;
+        }
+        const isSameOuting = (entry: QueueEntry) =>
+          'outingId' in entry && entry.outingId === letOut.outingId;
+        const isBackInside = state.entries.some(
+          entry => entry.kind === 'bringIn' && isSameOuting(entry),
+        );
+        state.entries = state.entries.filter(entry => !isSameOuting(entry));
+        if (!isBackInside) {
+          const prompt = { dogIds: [letOut.dogId], conflicts: payload.conflicts };
+          state.conflictPrompt = mergePrompts(state.conflictPrompt, prompt);
+        }
+      }
+    },
+    conflictPromptOpened(state, action: PayloadAction<ConflictPrompt>) {
+      state.conflictPrompt = action.payload;
+    },
+    conflictPromptDismissed(state) {
+      state.conflictPrompt = null;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(stateRestored, (state, { payload }) => {
+      state.entries = payload.stateChangeQueue ?? [];
+    });
+  },
+});
+
+export const {
+  entriesEnqueued,
+  entryAcknowledged,
+  entryDropped,
+  overlapReported,
+  conflictPromptOpened,
+  conflictPromptDismissed,
+} = stateChangeQueueSlice.actions;
