@@ -4,6 +4,7 @@ import type { LocalNotifications, PushChannel, PushGateway } from './notificatio
 export type Unsubscribe = () => void;
 
 export interface TokenStore {
+  /** Rejects while the keychain is locked or failing, which does not mean signed out. */
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;
   clearToken(): Promise<void>;
