@@ -1,11 +1,25 @@
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { PlatformContext } from './context/PlatformContext';
-import type { AppPlatform } from './platform/types';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/ErrorBoundary/ErrorBoundary';
+import { ToastHost } from './components/Toast/ToastHost';
+import { RuntimeProvider } from './context/RuntimeContext';
+import { ThemeProvider } from './context/ThemeProvider';
+import { NavigationRoot } from './navigation/NavigationRoot';
+import type { Runtime } from './runtime/createRuntime';
 
-export function App({ platform }: { platform: AppPlatform }) {
+export function App({ runtime }: { runtime: Runtime }) {
   return (
-    <PlatformContext value={platform}>
-      <SafeAreaProvider />
-    </PlatformContext>
+    <GestureHandlerRootView>
+      <RuntimeProvider runtime={runtime}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemeProvider>
+            <ErrorBoundary onError={runtime.platform.crashReporter.reportError}>
+              <NavigationRoot />
+            </ErrorBoundary>
+            <ToastHost />
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </RuntimeProvider>
+    </GestureHandlerRootView>
   );
 }
