@@ -1,0 +1,27 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* Inter replaces the phone's system font, which a desktop browser may lack. */
+* {
+  font-family: 'Inter Variable', system-ui, sans-serif !important;
+  scrollbar-width: none;
+}
+
+.time-input {
+  padding: 20px;
+  border: 0;
+  border-radius: 24px;
+  font-size: 32px;
+  font-weight: 800;
+  text-align: center;
+}
