@@ -177,6 +177,7 @@ components:
           minLength: 1
           type: string
         notes:
+          format: multiline
           maxLength: 200
           type: string
         reactivity:
@@ -236,6 +237,7 @@ components:
             - thanks
           type: string
         text:
+          format: multiline
           maxLength: 280
           minLength: 1
           type: string
@@ -483,6 +485,7 @@ components:
           maxLength: 254
           type: string
         password:
+          format: password
           minLength: 1
           type: string
       required:
@@ -967,9 +970,11 @@ components:
       properties:
         currentPassword:
           description: Not needed when the account has no password, or shortly after a code sign-in.
+          format: password
           type: string
         newPassword:
           description: At most 72 bytes of UTF-8.
+          format: password
           maxLength: 72
           minLength: 8
           type: string
@@ -985,6 +990,7 @@ components:
           type: string
         password:
           description: At most 72 bytes of UTF-8.
+          format: password
           maxLength: 72
           minLength: 8
           type: string
@@ -1134,6 +1140,7 @@ components:
           minLength: 1
           type: string
         notes:
+          format: multiline
           maxLength: 200
           type: string
         reactivity:

@@ -24,10 +24,27 @@ CREATE TABLE sessions (
   id TEXT PRIMARY KEY,
   user_id TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
   created_at DATETIME NOT NULL,
-  last_used_at DATETIME NOT NULL
+  last_used_at DATETIME NOT NULL,
+  password_reset_until DATETIME
 );
 CREATE INDEX sessions_user_id ON sessions (user_id);
+CREATE INDEX sessions_last_used_at ON sessions (last_used_at);
+
+CREATE TABLE email_codes (
+  email TEXT PRIMARY KEY,
+  code_hash TEXT NOT NULL,
+  attempt_count INTEGER NOT NULL,
+  expires_at DATETIME NOT NULL
+);
+
+CREATE TABLE rate_limit_events (
+  counter_key TEXT NOT NULL,
+  expires_at DATETIME NOT NULL
+);
+CREATE INDEX rate_limit_events_counter_key ON rate_limit_events (counter_key, expires_at);
 
 -- +goose Down
+DROP TABLE rate_limit_events;
+DROP TABLE email_codes;
 DROP TABLE sessions;
 DROP TABLE users;

@@ -1,6 +1,7 @@
 package api
 
 import (
+	"context"
 	"net/http"
 
 	"github.com/danielgtaylor/huma/v2"
@@ -14,9 +15,28 @@ type circleHouseholdInput struct {
 }
 
 func (h *handlers) registerCircleRoutes(router huma.API) {
-	declare[bodyInput[dto.CreateCircleRequest], bodyOutput[dto.Circle]](router, newOperation("createCircle", http.MethodPost, "/circles", http.StatusCreated, "Create a circle"))
-	declare[bodyInput[dto.JoinRequest], bodyOutput[dto.Circle]](router, newOperation("joinCircle", http.MethodPost, "/circles/join", http.StatusOK, "Join a circle"))
-	declare[idBodyInput[dto.UpdateCircleRequest], bodyOutput[dto.Circle]](router, newOperation("updateCircle", http.MethodPatch, "/circles/{id}", http.StatusOK, "Rename a circle"))
-	declare[idInput, bodyOutput[dto.Circle]](router, newOperation("regenerateCircleCode", http.MethodPost, "/circles/{id}/invite-code", http.StatusOK, "Replace the invite code"))
-	declare[circleHouseholdInput, struct{}](router, newOperation("removeCircleHousehold", http.MethodDelete, "/circles/{id}/households/{householdId}", http.StatusNoContent, "Remove a household, or leave"))
+	huma.Register(router, newOperation("createCircle", http.MethodPost, "/circles", http.StatusCreated, "Create a circle"),
+		func(ctx context.Context, input *bodyInput[dto.CreateCircleRequest]) (*bodyOutput[dto.Circle], error) {
+			return newOutput(h.Circles.Create(ctx, getCaller(ctx), input.Body))
+		})
+
+	huma.Register(router, newOperation("joinCircle", http.MethodPost, "/circles/join", http.StatusOK, "Join a circle"),
+		func(ctx context.Context, input *clientIPBodyInput[dto.JoinRequest]) (*bodyOutput[dto.Circle], error) {
+			return newOutput(h.Circles.Join(ctx, getCaller(ctx), input.clientIP, input.Body.Code))
+		})
+
+	huma.Register(router, newOperation("updateCircle", http.MethodPatch, "/circles/{id}", http.StatusOK, "Rename a circle"),
+		func(ctx context.Context, input *idBodyInput[dto.UpdateCircleRequest]) (*bodyOutput[dto.Circle], error) {
+			return newOutput(h.Circles.Rename(ctx, getCaller(ctx), input.ID, input.Body.Name))
+		})
+
+	huma.Register(router, newOperation("regenerateCircleCode", http.MethodPost, "/circles/{id}/invite-code", http.StatusOK, "Replace the invite code"),
+		func(ctx context.Context, input *idInput) (*bodyOutput[dto.Circle], error) {
+			return newOutput(h.Circles.RegenerateCode(ctx, getCaller(ctx), input.ID))
+		})
+
+	huma.Register(router, newOperation("removeCircleHousehold", http.MethodDelete, "/circles/{id}/households/{householdId}", http.StatusNoContent, "Remove a household, or leave"),
+		func(ctx context.Context, input *circleHouseholdInput) (*struct{}, error) {
+			return nil, h.Circles.RemoveHousehold(ctx, getCaller(ctx), input.ID, input.HouseholdID)
+		})
 }

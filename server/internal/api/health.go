@@ -1,11 +1,15 @@
 package api
 
 import (
+	"context"
 	"net/http"
 
 	"github.com/danielgtaylor/huma/v2"
 )
 
 func (h *handlers) registerHealthRoutes(router huma.API) {
-	declare[struct{}, struct{}](router, newPublicOperation("getHealth", http.MethodGet, "/healthz", http.StatusNoContent, "Check the database connection"))
+	huma.Register(router, newPublicOperation("getHealth", http.MethodGet, "/healthz", http.StatusNoContent, "Check the database connection"),
+		func(ctx context.Context, _ *struct{}) (*struct{}, error) {
+			return nil, h.DB.CheckHealth(ctx)
+		})
 }

@@ -1,6 +1,7 @@
 package api
 
 import (
+	"context"
 	"net/http"
 
 	"github.com/danielgtaylor/huma/v2"
@@ -14,11 +15,38 @@ type memberInput struct {
 }
 
 func (h *handlers) registerHouseholdRoutes(router huma.API) {
-	declare[bodyInput[dto.CreateHouseholdRequest], bodyOutput[dto.Household]](router, newOperation("createHousehold", http.MethodPost, "/households", http.StatusCreated, "Create a household"))
-	declare[bodyInput[dto.JoinRequest], bodyOutput[dto.Household]](router, newOperation("joinHousehold", http.MethodPost, "/households/join", http.StatusOK, "Join a household"))
-	declare[idBodyInput[dto.UpdateHouseholdRequest], bodyOutput[dto.Household]](router, newOperation("updateHousehold", http.MethodPatch, "/households/{id}", http.StatusOK, "Change the name or home pin"))
-	declare[idInput, struct{}](router, newOperation("deleteHousehold", http.MethodDelete, "/households/{id}", http.StatusNoContent, "Delete the household"))
-	declare[idInput, bodyOutput[dto.Household]](router, newOperation("regenerateHouseholdCode", http.MethodPost, "/households/{id}/invite-code", http.StatusOK, "Replace the invite code"))
-	declare[idBodyInput[dto.TransferAdminRequest], bodyOutput[dto.Household]](router, newOperation("transferAdmin", http.MethodPut, "/households/{id}/admin", http.StatusOK, "Transfer the admin role"))
-	declare[memberInput, struct{}](router, newOperation("removeMember", http.MethodDelete, "/households/{id}/members/{userId}", http.StatusNoContent, "Remove a member, or leave"))
+	huma.Register(router, newOperation("createHousehold", http.MethodPost, "/households", http.StatusCreated, "Create a household"),
+		func(ctx context.Context, input *bodyInput[dto.CreateHouseholdRequest]) (*bodyOutput[dto.Household], error) {
+			return newOutput(h.Households.Create(ctx, getCaller(ctx), input.Body))
+		})
+
+	huma.Register(router, newOperation("joinHousehold", http.MethodPost, "/households/join", http.StatusOK, "Join a household"),
+		func(ctx context.Context, input *clientIPBodyInput[dto.JoinRequest]) (*bodyOutput[dto.Household], error) {
+			return newOutput(h.Households.Join(ctx, getCaller(ctx), input.clientIP, input.Body.Code))
+		})
+
+	huma.Register(router, newOperation("updateHousehold", http.MethodPatch, "/households/{id}", http.StatusOK, "Change the name or home pin"),
+		func(ctx context.Context, input *idBodyInput[dto.UpdateHouseholdRequest]) (*bodyOutput[dto.Household], error) {
+			return newOutput(h.Households.Update(ctx, getCaller(ctx), input.ID, input.Body))
+		})
+
+	huma.Register(router, newOperation("deleteHousehold", http.MethodDelete, "/households/{id}", http.StatusNoContent, "Delete the household"),
+		func(ctx context.Context, input *idInput) (*struct{}, error) {
+			return nil, h.Households.Delete(ctx, getCaller(ctx), input.ID)
+		})
+
+	huma.Register(router, newOperation("regenerateHouseholdCode", http.MethodPost, "/households/{id}/invite-code", http.StatusOK, "Replace the invite code"),
+		func(ctx context.Context, input *idInput) (*bodyOutput[dto.Household], error) {
+			return newOutput(h.Households.RegenerateCode(ctx, getCaller(ctx), input.ID))
+		})
+
+	huma.Register(router, newOperation("transferAdmin", http.MethodPut, "/households/{id}/admin", http.StatusOK, "Transfer the admin role"),
+		func(ctx context.Context, input *idBodyInput[dto.TransferAdminRequest]) (*bodyOutput[dto.Household], error) {
+			return newOutput(h.Households.TransferAdmin(ctx, getCaller(ctx), input.ID, input.Body.UserID))
+		})
+
+	huma.Register(router, newOperation("removeMember", http.MethodDelete, "/households/{id}/members/{userId}", http.StatusNoContent, "Remove a member, or leave"),
+		func(ctx context.Context, input *memberInput) (*struct{}, error) {
+			return nil, h.Households.RemoveMember(ctx, getCaller(ctx), input.ID, input.UserID)
+		})
 }

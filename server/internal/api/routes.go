@@ -1,4 +1,3 @@
-// Package api is the HTTP layer: routes, authentication and error mapping. It holds no rules.
 package api
 
 import (
@@ -7,10 +6,14 @@ import (
 	"github.com/gofiber/fiber/v2"
 )
 
-type handlers struct{}
-
 func (h *handlers) registerRoutes(server *fiber.App) huma.API {
 	router := humafiber.NewV2(server, newHumaConfig())
+	router.UseMiddleware(
+		newMiddleware(h.authenticateRequest),
+		newMiddleware(func(ctx huma.Context) (huma.Context, error) {
+			return normalizeRequest(ctx, router.OpenAPI().Components.Schemas)
+		}),
+	)
 	h.registerAuthRoutes(router)
 	h.registerUserRoutes(router)
 	h.registerDeviceRoutes(router)
@@ -22,6 +25,8 @@ func (h *handlers) registerRoutes(server *fiber.App) huma.API {
 	h.registerMessageRoutes(router)
 	h.registerSyncRoutes(router)
 	h.registerHealthRoutes(router)
+	registerInvitationRoutes(server)
+	h.registerWebSocketRoute(server)
 	documentWebSocket(router.OpenAPI())
 	return router
 }

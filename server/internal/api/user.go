@@ -1,6 +1,7 @@
 package api
 
 import (
+	"context"
 	"net/http"
 
 	"github.com/danielgtaylor/huma/v2"
@@ -9,7 +10,18 @@ import (
 )
 
 func (h *handlers) registerUserRoutes(router huma.API) {
-	declare[bodyInput[dto.UpdateUserRequest], bodyOutput[dto.User]](router, newOperation("updateUser", http.MethodPatch, "/me", http.StatusOK, "Change settings"))
-	declare[struct{}, struct{}](router, newOperation("deleteUser", http.MethodDelete, "/me", http.StatusNoContent, "Delete the account"))
-	declare[bodyInput[dto.SetPasswordRequest], struct{}](router, newOperation("setPassword", http.MethodPut, "/me/password", http.StatusNoContent, "Set the password"))
+	huma.Register(router, newOperation("updateUser", http.MethodPatch, "/me", http.StatusOK, "Change settings"),
+		func(ctx context.Context, input *bodyInput[dto.UpdateUserRequest]) (*bodyOutput[dto.User], error) {
+			return newOutput(h.Users.Update(ctx, getCaller(ctx), input.Body))
+		})
+
+	huma.Register(router, newOperation("deleteUser", http.MethodDelete, "/me", http.StatusNoContent, "Delete the account"),
+		func(ctx context.Context, _ *struct{}) (*struct{}, error) {
+			return nil, h.Users.Delete(ctx, getCaller(ctx))
+		})
+
+	huma.Register(router, newOperation("setPassword", http.MethodPut, "/me/password", http.StatusNoContent, "Set the password"),
+		func(ctx context.Context, input *clientIPBodyInput[dto.SetPasswordRequest]) (*struct{}, error) {
+			return nil, h.Auth.SetPassword(ctx, getCaller(ctx), input.clientIP, input.Body)
+		})
 }

@@ -18,10 +18,23 @@ type Caller struct {
 	SessionID string
 }
 
+// RequireUser returns the caller's account, which may have been deleted since authentication.
+func RequireUser(tx *database.Tx, caller Caller) (model.User, error) {
+	return RequireRow[model.User](tx.Where("id = ?", caller.UserID), problem.Unauthenticated)
+}
+
 // RequireHousehold returns the caller's household.
 func RequireHousehold(tx *database.Tx, caller Caller) (model.Household, error) {
-	query := tx.Where("id = (SELECT household_id FROM memberships WHERE user_id = ?)", caller.UserID)
-	return RequireRow[model.Household](query, problem.HouseholdRequired)
+	return RequireRow[model.Household](selectHousehold(tx, caller), problem.HouseholdRequired)
+}
+
+// FindHousehold returns the caller's household, or nil when the caller has none.
+func FindHousehold(tx *database.Tx, caller Caller) (*model.Household, error) {
+	return database.FindRow[model.Household](selectHousehold(tx, caller))
+}
+
+func selectHousehold(tx *database.Tx, caller Caller) *gorm.DB {
+	return tx.Where("id = (SELECT household_id FROM memberships WHERE user_id = ?)", caller.UserID)
 }
 
 // RequireOwnDog returns dogID, archived or not, if it belongs to householdID.

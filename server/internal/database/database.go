@@ -20,7 +20,7 @@ import (
 
 const (
 	commonOptions = "_foreign_keys=on&_busy_timeout=10000&_stmt_cache_size=256"
-	writerOptions = commonOptions + "&_journal_mode=WAL&_synchronous=FULL&_txlock=immediate"
+	writerOptions = commonOptions + "&_journal_mode=WAL&_synchronous=FULL&_txlock=immediate&_secure_delete=on"
 	readerOptions = commonOptions + "&mode=ro"
 )
 

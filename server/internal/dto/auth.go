@@ -3,13 +3,13 @@ package dto
 // SignUpRequest creates an account with a password.
 type SignUpRequest struct {
 	Email    string `json:"email" format:"email" maxLength:"254"`
-	Password string `json:"password" minLength:"8" maxLength:"72" doc:"At most 72 bytes of UTF-8."`
+	Password string `json:"password" format:"password" minLength:"8" maxLength:"72" doc:"At most 72 bytes of UTF-8."`
 }
 
 // LoginRequest signs in with a password.
 type LoginRequest struct {
 	Email    string `json:"email" format:"email" maxLength:"254"`
-	Password string `json:"password" minLength:"1"`
+	Password string `json:"password" format:"password" minLength:"1"`
 }
 
 // EmailCodeRequest asks for a one-time code by e-mail.

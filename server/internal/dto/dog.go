@@ -34,7 +34,7 @@ type CreateDogRequest struct {
 	ID         string     `json:"id,omitempty" format:"uuid" doc:"Client-generated; a repeat creates nothing."`
 	Name       string     `json:"name" minLength:"1" maxLength:"30"`
 	Reactivity Reactivity `json:"reactivity"`
-	Notes      string     `json:"notes,omitempty" maxLength:"200"`
+	Notes      string     `json:"notes,omitempty" format:"multiline" maxLength:"200"`
 	EarShape   string     `json:"earShape,omitempty" enum:"floppy,pointed,folded" default:"floppy"`
 	Coat       string     `json:"coat,omitempty" enum:"golden,brown,black,white,gray,patched" default:"golden"`
 }
@@ -43,7 +43,7 @@ type CreateDogRequest struct {
 type UpdateDogRequest struct {
 	Name       *string     `json:"name,omitempty" minLength:"1" maxLength:"30"`
 	Reactivity *Reactivity `json:"reactivity,omitempty"`
-	Notes      *string     `json:"notes,omitempty" maxLength:"200"`
+	Notes      *string     `json:"notes,omitempty" format:"multiline" maxLength:"200"`
 	EarShape   *string     `json:"earShape,omitempty" enum:"floppy,pointed,folded"`
 	Coat       *string     `json:"coat,omitempty" enum:"golden,brown,black,white,gray,patched"`
 	Archived   *bool       `json:"archived,omitempty"`

@@ -48,7 +48,7 @@ type MessagePage struct {
 // CreateMessageRequest posts a message to a circle, or to one household in it.
 type CreateMessageRequest struct {
 	ID            string    `json:"id,omitempty" format:"uuid" doc:"Client-generated; a repeat creates nothing."`
-	Text          string    `json:"text" minLength:"1" maxLength:"280"`
+	Text          string    `json:"text" format:"multiline" minLength:"1" maxLength:"280"`
 	Template      *Template `json:"template,omitempty"`
 	ToHouseholdID *string   `json:"toHouseholdId,omitempty" format:"uuid"`
 }

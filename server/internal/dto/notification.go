@@ -55,6 +55,16 @@ type PushPayload struct {
 	CircleID   string           `json:"circleId,omitempty"`
 }
 
+// Values of ClientFrame.Type and ServerFrame.Type.
+const (
+	FrameAuthenticate = "authenticate"
+	FrameAcknowledge  = "acknowledge"
+	FrameReady        = "ready"
+	FrameSync         = "sync"
+	FrameHeartbeat    = "heartbeat"
+	FramePush         = "push"
+)
+
 // ClientFrame is a WebSocket frame from the app. The first one must be authenticate.
 type ClientFrame struct {
 	Type       string `json:"type" enum:"authenticate,acknowledge"`

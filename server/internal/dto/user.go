@@ -52,6 +52,6 @@ type UpdateUserRequest struct {
 
 // SetPasswordRequest sets or changes the caller's password.
 type SetPasswordRequest struct {
-	CurrentPassword string `json:"currentPassword,omitempty" doc:"Not needed when the account has no password, or shortly after a code sign-in."`
-	NewPassword     string `json:"newPassword" minLength:"8" maxLength:"72" doc:"At most 72 bytes of UTF-8."`
+	CurrentPassword string `json:"currentPassword,omitempty" format:"password" doc:"Not needed when the account has no password, or shortly after a code sign-in."`
+	NewPassword     string `json:"newPassword" format:"password" minLength:"8" maxLength:"72" doc:"At most 72 bytes of UTF-8."`
 }

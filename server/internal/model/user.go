@@ -31,4 +31,14 @@ type Session struct {
 	UserID     string
 	CreatedAt  time.Time
 	LastUsedAt time.Time
+	// PasswordResetUntil is set by a code sign-in: until then, a new password needs no current one.
+	PasswordResetUntil *time.Time
+}
+
+// EmailCode is the latest one-time code that was sent to an address.
+type EmailCode struct {
+	Email        string `gorm:"primaryKey"`
+	CodeHash     string
+	AttemptCount int
+	ExpiresAt    time.Time
 }

@@ -2,6 +2,7 @@
 package problem
 
 import (
+	"errors"
 	"math"
 	"net/http"
 	"strconv"
@@ -45,6 +46,12 @@ func NewRateLimited(code Code, retryAfter time.Duration) *Problem {
 	problem := New(code)
 	problem.retryAfter = retryAfter
 	return problem
+}
+
+// HasCode reports whether err is or wraps the Problem for code.
+func HasCode(err error, code Code) bool {
+	problem, ok := errors.AsType[*Problem](err)
+	return ok && problem.Code == code
 }
 
 func (p *Problem) Error() string { return string(p.Code) + ": " + p.Title }

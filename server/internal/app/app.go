@@ -1,0 +1,112 @@
+// Package app wires the server together. The production, development and test entry points
+// differ only in the Options that they pass.
+package app
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"net"
+	"time"
+
+	"github.com/gofiber/fiber/v2"
+	"github.com/jonboulle/clockwork"
+	"golang.org/x/sync/errgroup"
+
+	"yardlight/server/internal/api"
+	"yardlight/server/internal/auth"
+	"yardlight/server/internal/circle"
+	"yardlight/server/internal/database"
+	"yardlight/server/internal/household"
+	"yardlight/server/internal/mail"
+	"yardlight/server/internal/ratelimit"
+	"yardlight/server/internal/realtime"
+	"yardlight/server/internal/syncversion"
+	"yardlight/server/internal/user"
+)
+
+// shutdownTimeout exceeds the HTTP read timeout, which ends a connection that never sends a request.
+const shutdownTimeout = 20 * time.Second
+
+// Options holds the settings and the adapters of an App. Only TrustedProxies is optional.
+type Options struct {
+	DatabasePath   string
+	JWTSecret      string
+	PublicURL      string
+	TrustedProxies []string
+	BcryptCost     int
+	MailSender     mail.Sender
+	Clock          clockwork.Clock
+	Logger         *slog.Logger
+}
+
+// App is one server on one database.
+type App struct {
+	api.Dependencies
+	HTTP *fiber.App
+}
+
+// New opens the database and builds the services and routes. It starts nothing.
+func New(ctx context.Context, options Options) (*App, error) {
+	db, err := database.Open(ctx, options.DatabasePath, options.Clock)
+	if err != nil {
+		return nil, err
+	}
+	hub := realtime.NewHub()
+	versions := syncversion.NewReplacer(hub.SignalUsers)
+	authService := &auth.Service{
+		DB:         db,
+		Versions:   versions,
+		Hub:        hub,
+		MailSender: options.MailSender,
+		Hasher:     auth.NewHasher(options.BcryptCost),
+		Clock:      options.Clock,
+		Logger:     options.Logger,
+		JWTSecret:  []byte(options.JWTSecret),
+	}
+	circles := &circle.Service{DB: db, Versions: versions, PublicURL: options.PublicURL}
+	households := &household.Service{DB: db, Versions: versions, Circles: circles, PublicURL: options.PublicURL}
+	dependencies := api.Dependencies{
+		DB:           db,
+		Hub:          hub,
+		Clock:        options.Clock,
+		Logger:       options.Logger,
+		WriteLimiter: ratelimit.NewWriteLimiter(options.Clock),
+
+		Auth:       authService,
+		Users:      &user.Service{DB: db, Versions: versions, Auth: authService, Households: households},
+		Households: households,
+		Circles:    circles,
+	}
+	return &App{Dependencies: dependencies, HTTP: api.NewServer(dependencies, options.TrustedProxies)}, nil
+}
+
+// Run is Serve plus the scheduled jobs.
+func (a *App) Run(ctx context.Context, listener net.Listener) error {
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return a.Serve(ctx, listener) })
+	group.Go(func() error { return a.scheduleJobs(ctx) })
+	return group.Wait()
+}
+
+// Serve handles requests on listener until ctx is canceled. It then lets requests in flight
+// finish and closes the WebSockets.
+func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	defer a.Hub.Shutdown()
+	serveResult := make(chan error, 1)
+	go func() { serveResult <- a.HTTP.Listener(listener) }()
+	select {
+	case err := <-serveResult:
+		return err
+	case <-ctx.Done():
+	}
+	shutdownErr := a.HTTP.ShutdownWithTimeout(shutdownTimeout)
+	// Shutdown closes listener only if serving had already begun.
+	_ = listener.Close()
+	return errors.Join(shutdownErr, <-serveResult)
+}
+
+// Close closes the database. Call it after Run or Serve has returned.
+func (a *App) Close() error {
+	return a.DB.Close()
+}

@@ -1,0 +1,67 @@
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/go-co-op/gocron/v2"
+	"github.com/google/uuid"
+
+	"yardlight/server/internal/ratelimit"
+)
+
+// job processes the stored deadlines that have passed on the injected clock, so it is safe to
+// run at any time and misses nothing across a restart.
+type job struct {
+	name     string
+	interval time.Duration
+	run      func(ctx context.Context) error
+}
+
+func (a *App) listJobs() []job {
+	return []job{
+		{name: "delete-expired", interval: 10 * time.Minute, run: a.deleteExpired},
+	}
+}
+
+// RunJobs runs every job once, in order. Tests and the dev server call it after moving the clock.
+func (a *App) RunJobs(ctx context.Context) error {
+	for _, job := range a.listJobs() {
+		if err := job.run(ctx); err != nil {
+			return fmt.Errorf("run job %s: %w", job.name, err)
+		}
+	}
+	return nil
+}
+
+// scheduleJobs runs each job at once and then at its interval of system time, until ctx is canceled.
+func (a *App) scheduleJobs(ctx context.Context) (err error) {
+	scheduler, err := gocron.NewScheduler(gocron.WithGlobalJobOptions(
+		gocron.WithStartAt(gocron.WithStartImmediately()),
+		gocron.WithSingletonMode(gocron.LimitModeReschedule),
+		gocron.WithEventListeners(gocron.AfterJobRunsWithError(func(_ uuid.UUID, name string, err error) {
+			a.Logger.Error("job failed", "job", name, "error", err)
+		})),
+	))
+	if err != nil {
+		return fmt.Errorf("create scheduler: %w", err)
+	}
+	defer func() { err = errors.Join(err, scheduler.Shutdown()) }()
+	for _, job := range a.listJobs() {
+		// A run in progress at shutdown finishes rather than rolling back.
+		task := gocron.NewTask(func() error { return job.run(context.WithoutCancel(ctx)) })
+		if _, err := scheduler.NewJob(gocron.DurationJob(job.interval), task, gocron.WithName(job.name)); err != nil {
+			return fmt.Errorf("schedule job %s: %w", job.name, err)
+		}
+	}
+	scheduler.Start()
+	<-ctx.Done()
+	return nil
+}
+
+func (a *App) deleteExpired(ctx context.Context) error {
+	a.WriteLimiter.DeleteExpired()
+	return errors.Join(a.DB.Write(ctx, ratelimit.DeleteExpired), a.DB.Write(ctx, a.Auth.DeleteExpired))
+}

@@ -1,0 +1,98 @@
+package auth
+
+import (
+	"context"
+	"database/sql"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+
+	"yardlight/server/internal/authorization"
+	"yardlight/server/internal/database"
+	"yardlight/server/internal/dto"
+	"yardlight/server/internal/model"
+	"yardlight/server/internal/problem"
+)
+
+const (
+	sessionIdleTimeout = 90 * 24 * time.Hour
+	// lastUsedPrecision limits authentication to one write per session in this period.
+	lastUsedPrecision = time.Hour
+)
+
+var tokenParser = jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}))
+
+// Authenticate returns the caller whose unexpired session token names.
+func (s *Service) Authenticate(ctx context.Context, token string) (authorization.Caller, error) {
+	var claims jwt.RegisteredClaims
+	_, err := tokenParser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.JWTSecret, nil })
+	if err != nil {
+		return authorization.Caller{}, problem.New(problem.Unauthenticated)
+	}
+
+	caller := authorization.Caller{SessionID: claims.ID}
+	var lastUsedAt time.Time
+	err = s.DB.QueryRow(ctx, "SELECT user_id, last_used_at FROM sessions WHERE id = ?", caller.SessionID).
+		Scan(&caller.UserID, &lastUsedAt)
+	if errors.Is(err, sql.ErrNoRows) {
+		return authorization.Caller{}, problem.New(problem.Unauthenticated)
+	}
+	if err != nil {
+		return authorization.Caller{}, fmt.Errorf("load session: %w", err)
+	}
+
+	idleDuration := s.Clock.Now().Sub(lastUsedAt)
+	if idleDuration >= sessionIdleTimeout {
+		return authorization.Caller{}, problem.New(problem.Unauthenticated)
+	}
+	if idleDuration >= lastUsedPrecision {
+		s.updateLastUsed(ctx, caller.SessionID)
+	}
+	return caller, nil
+}
+
+// LogOut revokes the caller's session.
+func (s *Service) LogOut(ctx context.Context, caller authorization.Caller) error {
+	return s.DB.Write(ctx, func(tx *database.Tx) error {
+		return s.revokeSessions(tx, "id = ?", caller.SessionID)
+	})
+}
+
+// updateLastUsed only logs a failure, so that reads keep working on a full disk.
+func (s *Service) updateLastUsed(ctx context.Context, sessionID string) {
+	err := s.DB.Write(ctx, func(tx *database.Tx) error {
+		return tx.Model(&model.Session{ID: sessionID}).Update("last_used_at", tx.Now).Error
+	})
+	if err != nil {
+		s.Logger.Error("update last_used_at of session", "error", err)
+	}
+}
+
+func (s *Service) createSession(tx *database.Tx, userID string, passwordResetUntil *time.Time) (dto.Session, error) {
+	session := model.Session{
+		ID:                 uuid.NewString(),
+		UserID:             userID,
+		CreatedAt:          tx.Now,
+		LastUsedAt:         tx.Now,
+		PasswordResetUntil: passwordResetUntil,
+	}
+	if err := tx.Create(&session).Error; err != nil {
+		return dto.Session{}, fmt.Errorf("create session for user %s: %w", userID, err)
+	}
+	// The token has no exp claim, because each use extends the session.
+	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{ID: session.ID}).SignedString(s.JWTSecret)
+	return dto.Session{Token: token, UserID: userID}, err
+}
+
+// revokeSessions deletes the sessions that match the SQL condition, and closes their sockets.
+func (s *Service) revokeSessions(tx *database.Tx, condition string, args ...any) error {
+	var sessionIDs []string
+	if err := tx.Raw("DELETE FROM sessions WHERE "+condition+" RETURNING id", args...).Scan(&sessionIDs).Error; err != nil {
+		return fmt.Errorf("delete sessions where %s: %w", condition, err)
+	}
+	tx.AfterCommit(func() { s.Hub.CloseSessions(sessionIDs) })
+	return nil
+}
