@@ -89,5 +89,11 @@ function WheelSelect<Value extends string | number>({
 
 const styles = StyleSheet.create({
   // TalkBack skips a view whose opacity is 0.
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
+  overlay: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.01,
+    color: 'transparent',
+  },
 });
