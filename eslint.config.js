@@ -1,11 +1,22 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const globals = require('globals');
+const typescriptEslint = require('typescript-eslint');
 
 module.exports = [
   { ignores: ['.cache/', 'android/', 'ios/', 'server/', '**/build/', '**/*.generated.ts'] },
   ...reactNativeConfig,
   {
-    files: ['**/*.ts', '**/*.tsx'],
+    files: ['**/*.mts'],
+    languageOptions: { parser: typescriptEslint.parser },
+    plugins: { '@typescript-eslint': typescriptEslint.plugin },
+    rules: {
+      'no-undef': 'off',
+      'no-unused-vars': 'off',
+      '@typescript-eslint/no-unused-vars': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
