@@ -1,6 +1,7 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { connectionSlice, getStaleStatus } from './slices/connectionSlice';
 import { noticesSlice } from './slices/noticesSlice';
+import { notificationsSlice } from './slices/notificationsSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { sessionSlice, signedIn, signedOut } from './slices/sessionSlice';
 import { snapshotSlice } from './slices/snapshotSlice';
@@ -9,6 +10,7 @@ import { stateChangeQueueSlice } from './slices/stateChangeQueueSlice';
 const combinedReducer = combineSlices(
   connectionSlice,
   noticesSlice,
+  notificationsSlice,
   preferencesSlice,
   sessionSlice,
   snapshotSlice,
