@@ -5,6 +5,7 @@ CREATE TABLE users (
   email_verified BOOLEAN NOT NULL,
   password_hash TEXT,
   display_name TEXT NOT NULL,
+  push_enabled BOOLEAN NOT NULL,
   time_zone TEXT NOT NULL,
   quiet_start TEXT,
   quiet_end TEXT,

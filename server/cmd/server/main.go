@@ -20,6 +20,7 @@ import (
 	"yardlight/server/internal/config"
 	"yardlight/server/internal/database"
 	"yardlight/server/internal/mail"
+	"yardlight/server/internal/notification"
 )
 
 const bcryptCost = 12
@@ -69,6 +70,7 @@ func runServer(ctx context.Context, environment map[string]string, logger *slog.
 		TrustedProxies: settings.TrustedProxies,
 		BcryptCost:     bcryptCost,
 		MailSender:     mailSender,
+		NewPushSender:  notification.NewSocketSender,
 		Clock:          clockwork.NewRealClock(),
 		Logger:         logger,
 	})

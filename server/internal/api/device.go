@@ -1,6 +1,7 @@
 package api
 
 import (
+	"context"
 	"net/http"
 
 	"github.com/danielgtaylor/huma/v2"
@@ -9,6 +10,13 @@ import (
 )
 
 func (h *handlers) registerDeviceRoutes(router huma.API) {
-	declare[bodyInput[dto.RegisterDeviceRequest], struct{}](router, newOperation("registerDevice", http.MethodPost, "/devices", http.StatusNoContent, "Register the session's device"))
-	declare[struct{}, struct{}](router, newOperation("unregisterDevice", http.MethodDelete, "/devices", http.StatusNoContent, "Unregister the session's device"))
+	huma.Register(router, newOperation("registerDevice", http.MethodPost, "/devices", http.StatusNoContent, "Register the session's device"),
+		func(ctx context.Context, input *bodyInput[dto.RegisterDeviceRequest]) (*struct{}, error) {
+			return nil, h.Notifications.RegisterDevice(ctx, getCaller(ctx), input.Body)
+		})
+
+	huma.Register(router, newOperation("unregisterDevice", http.MethodDelete, "/devices", http.StatusNoContent, "Unregister the session's device"),
+		func(ctx context.Context, _ *struct{}) (*struct{}, error) {
+			return nil, h.Notifications.UnregisterDevice(ctx, getCaller(ctx))
+		})
 }

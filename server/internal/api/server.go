@@ -17,6 +17,7 @@ import (
 	"yardlight/server/internal/circle"
 	"yardlight/server/internal/database"
 	"yardlight/server/internal/household"
+	"yardlight/server/internal/notification"
 	"yardlight/server/internal/problem"
 	"yardlight/server/internal/ratelimit"
 	"yardlight/server/internal/realtime"
@@ -38,10 +39,11 @@ type Dependencies struct {
 	Logger       *slog.Logger
 	WriteLimiter *ratelimit.WriteLimiter
 
-	Auth       *auth.Service
-	Users      *user.Service
-	Households *household.Service
-	Circles    *circle.Service
+	Auth          *auth.Service
+	Users         *user.Service
+	Households    *household.Service
+	Circles       *circle.Service
+	Notifications *notification.Service
 }
 
 type handlers struct {

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"log/slog"
 	"net"
+	"sync"
 	"time"
 
 	"github.com/gofiber/fiber/v2"
@@ -19,6 +20,7 @@ import (
 	"yardlight/server/internal/database"
 	"yardlight/server/internal/household"
 	"yardlight/server/internal/mail"
+	"yardlight/server/internal/notification"
 	"yardlight/server/internal/ratelimit"
 	"yardlight/server/internal/realtime"
 	"yardlight/server/internal/syncversion"
@@ -38,6 +40,8 @@ type Options struct {
 	MailSender     mail.Sender
 	Clock          clockwork.Clock
 	Logger         *slog.Logger
+	// NewPushSender receives the hub of the App's WebSockets.
+	NewPushSender func(hub *realtime.Hub) notification.PushSender
 }
 
 // App is one server on one database.
@@ -54,18 +58,21 @@ func New(ctx context.Context, options Options) (*App, error) {
 	}
 	hub := realtime.NewHub()
 	versions := syncversion.NewReplacer(hub.SignalUsers)
+	notifications := notification.NewService(db, versions, options.NewPushSender(hub), options.Logger)
+	hub.OnConnect, hub.OnAcknowledge = notifications.RequestReplay, notifications.Acknowledge
 	authService := &auth.Service{
-		DB:         db,
-		Versions:   versions,
-		Hub:        hub,
-		MailSender: options.MailSender,
-		Hasher:     auth.NewHasher(options.BcryptCost),
-		Clock:      options.Clock,
-		Logger:     options.Logger,
-		JWTSecret:  []byte(options.JWTSecret),
+		DB:            db,
+		Versions:      versions,
+		Hub:           hub,
+		Notifications: notifications,
+		MailSender:    options.MailSender,
+		Hasher:        auth.NewHasher(options.BcryptCost),
+		Clock:         options.Clock,
+		Logger:        options.Logger,
+		JWTSecret:     []byte(options.JWTSecret),
 	}
 	circles := &circle.Service{DB: db, Versions: versions, PublicURL: options.PublicURL}
-	households := &household.Service{DB: db, Versions: versions, Circles: circles, PublicURL: options.PublicURL}
+	households := &household.Service{DB: db, Versions: versions, Circles: circles, Notifications: notifications, PublicURL: options.PublicURL}
 	dependencies := api.Dependencies{
 		DB:           db,
 		Hub:          hub,
@@ -73,10 +80,11 @@ func New(ctx context.Context, options Options) (*App, error) {
 		Logger:       options.Logger,
 		WriteLimiter: ratelimit.NewWriteLimiter(options.Clock),
 
-		Auth:       authService,
-		Users:      &user.Service{DB: db, Versions: versions, Auth: authService, Households: households},
-		Households: households,
-		Circles:    circles,
+		Auth:          authService,
+		Users:         &user.Service{DB: db, Versions: versions, Auth: authService, Households: households},
+		Households:    households,
+		Circles:       circles,
+		Notifications: notifications,
 	}
 	return &App{Dependencies: dependencies, HTTP: api.NewServer(dependencies, options.TrustedProxies)}, nil
 }
@@ -89,9 +97,16 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	return group.Wait()
 }
 
-// Serve handles requests on listener until ctx is canceled. It then lets requests in flight
-// finish and closes the WebSockets.
+// Serve handles requests on listener and sends their notifications until ctx is canceled. It then
+// lets requests in flight finish and closes the WebSockets.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	// The dispatcher stops last, so that it stores the acknowledgements of every socket.
+	dispatcherCtx, stopDispatcher := context.WithCancel(context.WithoutCancel(ctx))
+	var dispatcher sync.WaitGroup
+	dispatcher.Go(func() { a.Notifications.RunDispatcher(dispatcherCtx) })
+	defer dispatcher.Wait()
+	defer stopDispatcher()
+
 	defer a.Hub.Shutdown()
 	serveResult := make(chan error, 1)
 	go func() { serveResult <- a.HTTP.Listener(listener) }()

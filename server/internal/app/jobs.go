@@ -9,6 +9,7 @@ import (
 	"github.com/go-co-op/gocron/v2"
 	"github.com/google/uuid"
 
+	"yardlight/server/internal/notification"
 	"yardlight/server/internal/ratelimit"
 )
 
@@ -23,6 +24,8 @@ type job struct {
 func (a *App) listJobs() []job {
 	return []job{
 		{name: "delete-expired", interval: 10 * time.Minute, run: a.deleteExpired},
+		// Last, so that RunJobs sends what the other jobs have stored.
+		{name: "dispatch-notifications", interval: time.Second, run: a.Notifications.Dispatch},
 	}
 }
 
@@ -63,5 +66,9 @@ func (a *App) scheduleJobs(ctx context.Context) (err error) {
 
 func (a *App) deleteExpired(ctx context.Context) error {
 	a.WriteLimiter.DeleteExpired()
-	return errors.Join(a.DB.Write(ctx, ratelimit.DeleteExpired), a.DB.Write(ctx, a.Auth.DeleteExpired))
+	return errors.Join(
+		a.DB.Write(ctx, ratelimit.DeleteExpired),
+		a.DB.Write(ctx, a.Auth.DeleteExpired),
+		a.DB.Write(ctx, notification.DeleteExpired),
+	)
 }

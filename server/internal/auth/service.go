@@ -14,6 +14,7 @@ import (
 	"yardlight/server/internal/database"
 	"yardlight/server/internal/mail"
 	"yardlight/server/internal/model"
+	"yardlight/server/internal/notification"
 	"yardlight/server/internal/problem"
 	"yardlight/server/internal/ratelimit"
 	"yardlight/server/internal/realtime"
@@ -32,14 +33,15 @@ var (
 
 // Service implements the operations on credentials and sessions.
 type Service struct {
-	DB         *database.DB
-	Versions   *syncversion.Replacer
-	Hub        *realtime.Hub
-	MailSender mail.Sender
-	Hasher     *Hasher
-	Clock      clockwork.Clock
-	Logger     *slog.Logger
-	JWTSecret  []byte
+	DB            *database.DB
+	Versions      *syncversion.Replacer
+	Hub           *realtime.Hub
+	Notifications *notification.Service
+	MailSender    mail.Sender
+	Hasher        *Hasher
+	Clock         clockwork.Clock
+	Logger        *slog.Logger
+	JWTSecret     []byte
 }
 
 // DeleteCredentials revokes every session of user and deletes the pending code.

@@ -87,12 +87,16 @@ func (s *Service) createSession(tx *database.Tx, userID string, passwordResetUnt
 	return dto.Session{Token: token, UserID: userID}, err
 }
 
-// revokeSessions deletes the sessions that match the SQL condition, and closes their sockets.
+// revokeSessions deletes the sessions that match the SQL condition with their devices, and closes their sockets.
 func (s *Service) revokeSessions(tx *database.Tx, condition string, args ...any) error {
-	var sessionIDs []string
-	if err := tx.Raw("DELETE FROM sessions WHERE "+condition+" RETURNING id", args...).Scan(&sessionIDs).Error; err != nil {
+	var sessions []model.Session
+	if err := tx.Raw("DELETE FROM sessions WHERE "+condition+" RETURNING id, user_id", args...).Scan(&sessions).Error; err != nil {
 		return fmt.Errorf("delete sessions where %s: %w", condition, err)
 	}
+	var sessionIDs, userIDs []string
+	for _, session := range sessions {
+		sessionIDs, userIDs = append(sessionIDs, session.ID), append(userIDs, session.UserID)
+	}
 	tx.AfterCommit(func() { s.Hub.CloseSessions(sessionIDs) })
-	return nil
+	return s.Notifications.UpdatePushEnabled(tx, userIDs)
 }

@@ -16,6 +16,7 @@ import (
 	"yardlight/server/internal/dto"
 	"yardlight/server/internal/invite"
 	"yardlight/server/internal/model"
+	"yardlight/server/internal/notification"
 	"yardlight/server/internal/problem"
 	"yardlight/server/internal/ratelimit"
 	"yardlight/server/internal/syncversion"
@@ -24,10 +25,11 @@ import (
 
 // Service implements the household operations.
 type Service struct {
-	DB        *database.DB
-	Versions  *syncversion.Replacer
-	Circles   *circle.Service
-	PublicURL string
+	DB            *database.DB
+	Versions      *syncversion.Replacer
+	Circles       *circle.Service
+	Notifications *notification.Service
+	PublicURL     string
 }
 
 // Create creates a household with the caller as its admin.

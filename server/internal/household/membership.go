@@ -1,6 +1,7 @@
 package household
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"slices"
@@ -10,6 +11,7 @@ import (
 	"yardlight/server/internal/dto"
 	"yardlight/server/internal/invite"
 	"yardlight/server/internal/model"
+	"yardlight/server/internal/notification"
 	"yardlight/server/internal/problem"
 	"yardlight/server/internal/randomcode"
 	"yardlight/server/internal/syncversion"
@@ -114,7 +116,21 @@ func (s *Service) joinByCode(tx *database.Tx, caller authorization.Caller, code 
 	if len(otherIDs) >= maxMembers {
 		return dto.Household{}, problem.New(problem.MemberLimit)
 	}
-	return s.ToDTO(household, user.ID), s.addMember(tx, household.ID, user.ID)
+	if err := s.addMember(tx, household.ID, user.ID); err != nil {
+		return dto.Household{}, err
+	}
+	return s.ToDTO(household, user.ID), s.Notifications.Store(tx, notification.Notification{
+		ID:             formatMemberJoinedID(user.ID),
+		Type:           dto.NotificationMemberJoined,
+		Title:          cmp.Or(user.DisplayName, "Someone") + " joined your household",
+		Body:           "They can now see your dogs and let them out.",
+		HouseholdIDs:   []string{household.ID},
+		ExcludedUserID: user.ID,
+	})
+}
+
+func formatMemberJoinedID(userID string) string {
+	return "member-joined:" + userID
 }
 
 func (s *Service) addMember(tx *database.Tx, householdID, userID string) error {
@@ -130,6 +146,9 @@ func (s *Service) addMember(tx *database.Tx, householdID, userID string) error {
 func (s *Service) deleteMember(tx *database.Tx, householdID, userID string, endReason *dto.MembershipEndReason) error {
 	if err := tx.Delete(&model.Membership{UserID: userID}).Error; err != nil {
 		return fmt.Errorf("remove user %s from household %s: %w", userID, householdID, err)
+	}
+	if err := notification.Withdraw(tx, formatMemberJoinedID(userID)); err != nil {
+		return err
 	}
 	if err := s.recordMembershipChange(tx, userID, endReason); err != nil {
 		return err

@@ -14,6 +14,7 @@ type User struct {
 	EmailVerified       bool
 	PasswordHash        *string
 	DisplayName         string
+	PushEnabled         bool
 	TimeZone            string
 	QuietStart          *string
 	QuietEnd            *string

@@ -66,6 +66,7 @@ func ToDTO(user model.User) dto.User {
 		Email:               user.Email,
 		CreatedAt:           user.CreatedAt,
 		HasPassword:         user.PasswordHash != nil,
+		PushEnabled:         user.PushEnabled,
 		TimeZone:            user.TimeZone,
 		QuietStart:          user.QuietStart,
 		QuietEnd:            user.QuietEnd,

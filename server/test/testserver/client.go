@@ -18,6 +18,8 @@ type Client struct {
 	Email  string
 	// Token is sent as the bearer token unless it is empty.
 	Token string
+	// DeviceToken is set by RegisterDevice.
+	DeviceToken string
 	// IP is sent as X-Forwarded-For.
 	IP string
 	// Header overrides the default request headers.

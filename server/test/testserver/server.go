@@ -17,6 +17,8 @@ import (
 
 	"yardlight/server/internal/app"
 	"yardlight/server/internal/database"
+	"yardlight/server/internal/notification"
+	"yardlight/server/internal/realtime"
 	"yardlight/server/test/fake"
 )
 
@@ -43,6 +45,7 @@ type Server struct {
 	Options app.Options
 	Clock   *clockwork.FakeClock
 	Mail    *fake.MailSender
+	Push    *fake.PushSender
 
 	t           TB
 	logPath     string
@@ -61,7 +64,10 @@ func New(t TB, overrides ...func(*app.Options)) *Server {
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, logFile.Close()) })
 
-	server := &Server{Clock: clockwork.NewFakeClockAt(StartTime), Mail: &fake.MailSender{}, t: t, logPath: logFile.Name()}
+	server := &Server{
+		Clock: clockwork.NewFakeClockAt(StartTime), Mail: &fake.MailSender{}, Push: &fake.PushSender{},
+		t: t, logPath: logFile.Name(),
+	}
 	server.Options = app.Options{
 		DatabasePath:   filepath.Join(directory, "yardlight.db"),
 		JWTSecret:      "test-secret-with-at-least-32-bytes",
@@ -69,6 +75,7 @@ func New(t TB, overrides ...func(*app.Options)) *Server {
 		TrustedProxies: []string{inProcessAddress},
 		BcryptCost:     bcrypt.MinCost,
 		MailSender:     server.Mail,
+		NewPushSender:  func(*realtime.Hub) notification.PushSender { return server.Push },
 		Clock:          server.Clock,
 		Logger:         slog.New(slog.NewJSONHandler(logFile, nil)),
 	}
