@@ -17,7 +17,9 @@ import (
 	"yardlight/server/internal/circle"
 	"yardlight/server/internal/database"
 	"yardlight/server/internal/household"
+	"yardlight/server/internal/message"
 	"yardlight/server/internal/notification"
+	"yardlight/server/internal/plan"
 	"yardlight/server/internal/problem"
 	"yardlight/server/internal/ratelimit"
 	"yardlight/server/internal/realtime"
@@ -43,6 +45,8 @@ type Dependencies struct {
 	Users         *user.Service
 	Households    *household.Service
 	Circles       *circle.Service
+	Plans         *plan.Service
+	Messages      *message.Service
 	Notifications *notification.Service
 }
 

@@ -20,7 +20,9 @@ import (
 	"yardlight/server/internal/database"
 	"yardlight/server/internal/household"
 	"yardlight/server/internal/mail"
+	"yardlight/server/internal/message"
 	"yardlight/server/internal/notification"
+	"yardlight/server/internal/plan"
 	"yardlight/server/internal/ratelimit"
 	"yardlight/server/internal/realtime"
 	"yardlight/server/internal/syncversion"
@@ -71,8 +73,16 @@ func New(ctx context.Context, options Options) (*App, error) {
 		Logger:        options.Logger,
 		JWTSecret:     []byte(options.JWTSecret),
 	}
+	messages := &message.Service{DB: db, Versions: versions, Notifications: notifications}
 	circles := &circle.Service{DB: db, Versions: versions, PublicURL: options.PublicURL}
-	households := &household.Service{DB: db, Versions: versions, Circles: circles, Notifications: notifications, PublicURL: options.PublicURL}
+	households := &household.Service{
+		DB:            db,
+		Versions:      versions,
+		Circles:       circles,
+		Messages:      messages,
+		Notifications: notifications,
+		PublicURL:     options.PublicURL,
+	}
 	dependencies := api.Dependencies{
 		DB:           db,
 		Hub:          hub,
@@ -81,9 +91,11 @@ func New(ctx context.Context, options Options) (*App, error) {
 		WriteLimiter: ratelimit.NewWriteLimiter(options.Clock),
 
 		Auth:          authService,
-		Users:         &user.Service{DB: db, Versions: versions, Auth: authService, Households: households},
+		Users:         &user.Service{DB: db, Versions: versions, Auth: authService, Households: households, Messages: messages},
 		Households:    households,
 		Circles:       circles,
+		Plans:         &plan.Service{DB: db, Versions: versions, Notifications: notifications},
+		Messages:      messages,
 		Notifications: notifications,
 	}
 	return &App{Dependencies: dependencies, HTTP: api.NewServer(dependencies, options.TrustedProxies)}, nil

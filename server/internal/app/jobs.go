@@ -23,6 +23,7 @@ type job struct {
 
 func (a *App) listJobs() []job {
 	return []job{
+		{name: "send-plan-reminders", interval: 5 * time.Second, run: a.Plans.SendReminders},
 		{name: "delete-expired", interval: 10 * time.Minute, run: a.deleteExpired},
 		// Last, so that RunJobs sends what the other jobs have stored.
 		{name: "dispatch-notifications", interval: time.Second, run: a.Notifications.Dispatch},
@@ -69,6 +70,7 @@ func (a *App) deleteExpired(ctx context.Context) error {
 	return errors.Join(
 		a.DB.Write(ctx, ratelimit.DeleteExpired),
 		a.DB.Write(ctx, a.Auth.DeleteExpired),
+		a.DB.Write(ctx, a.Plans.DeleteExpired),
 		a.DB.Write(ctx, notification.DeleteExpired),
 	)
 }

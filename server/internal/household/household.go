@@ -15,6 +15,7 @@ import (
 	"yardlight/server/internal/database"
 	"yardlight/server/internal/dto"
 	"yardlight/server/internal/invite"
+	"yardlight/server/internal/message"
 	"yardlight/server/internal/model"
 	"yardlight/server/internal/notification"
 	"yardlight/server/internal/problem"
@@ -28,6 +29,7 @@ type Service struct {
 	DB            *database.DB
 	Versions      *syncversion.Replacer
 	Circles       *circle.Service
+	Messages      *message.Service
 	Notifications *notification.Service
 	PublicURL     string
 }
@@ -121,6 +123,9 @@ func (s *Service) insertHousehold(tx *database.Tx, caller authorization.Caller, 
 }
 
 func (s *Service) deleteHousehold(tx *database.Tx, householdID, adminUserID string) error {
+	if err := s.Messages.ReplaceVersionsForHousehold(tx, householdID); err != nil {
+		return err
+	}
 	if err := s.Circles.LeaveAll(tx, householdID); err != nil {
 		return err
 	}

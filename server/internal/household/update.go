@@ -12,6 +12,7 @@ import (
 	"yardlight/server/internal/dto"
 	"yardlight/server/internal/invite"
 	"yardlight/server/internal/model"
+	"yardlight/server/internal/plan"
 	"yardlight/server/internal/problem"
 	"yardlight/server/internal/ratelimit"
 	"yardlight/server/internal/syncversion"
@@ -34,6 +35,7 @@ func (s *Service) Update(
 		role = dto.RoleAdmin
 	}
 	return s.updateHousehold(ctx, caller, householdID, role, func(tx *database.Tx, household *model.Household) error {
+		previous := *household
 		dto.AssignIfPresent(&household.Name, request.Name)
 		dto.AssignIfPresent(&household.TimeZone, request.TimeZone)
 		if request.HomeLat != nil {
@@ -44,7 +46,7 @@ func (s *Service) Update(
 		if err := tx.Select("name", "time_zone", "home_lat", "home_lng").Updates(household).Error; err != nil {
 			return err
 		}
-		return s.Versions.ReplaceForNeighborhood(tx, householdID, syncversion.AllSections...)
+		return s.propagateUpdate(tx, previous, *household)
 	})
 }
 
@@ -82,6 +84,21 @@ func (s *Service) updateHousehold(
 		}
 		return s.ToDTO(household, caller.UserID), nil
 	})
+}
+
+// propagateUpdate brings the plan reminders and the sync versions in line with household.
+func (s *Service) propagateUpdate(tx *database.Tx, previous, household model.Household) error {
+	if household.TimeZone != previous.TimeZone {
+		if err := plan.RescheduleReminders(tx, household); err != nil {
+			return err
+		}
+	}
+	if household.Name != previous.Name {
+		if err := s.Messages.ReplaceVersionsForHousehold(tx, household.ID); err != nil {
+			return err
+		}
+	}
+	return s.Versions.ReplaceForNeighborhood(tx, household.ID, syncversion.AllSections...)
 }
 
 func (s *Service) rotateCode(tx *database.Tx, household *model.Household) error {

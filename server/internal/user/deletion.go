@@ -7,6 +7,7 @@ import (
 
 	"yardlight/server/internal/authorization"
 	"yardlight/server/internal/database"
+	"yardlight/server/internal/message"
 	"yardlight/server/internal/syncversion"
 )
 
@@ -21,6 +22,9 @@ func (s *Service) Delete(ctx context.Context, caller authorization.Caller) error
 			return err
 		}
 		if err := s.replaceAuthorVersions(tx, user.ID); err != nil {
+			return err
+		}
+		if err := message.EraseByAuthor(tx, user.ID); err != nil {
 			return err
 		}
 		if err := s.leaveHousehold(tx, caller); err != nil {
@@ -47,6 +51,8 @@ func (s *Service) replaceAuthorVersions(tx *database.Tx, userID string) error {
 	var householdIDs []string
 	err := tx.Raw(`
 		SELECT household_id FROM dogs WHERE state_changed_by = @userID
+		UNION
+		SELECT household_id FROM plans WHERE created_by = @userID
 		UNION
 		SELECT household_id FROM trigger_links JOIN dogs ON dogs.id = from_dog_id WHERE created_by = @userID`,
 		sql.Named("userID", userID)).Scan(&householdIDs).Error

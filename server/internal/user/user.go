@@ -10,6 +10,7 @@ import (
 	"yardlight/server/internal/database"
 	"yardlight/server/internal/dto"
 	"yardlight/server/internal/household"
+	"yardlight/server/internal/message"
 	"yardlight/server/internal/model"
 	"yardlight/server/internal/problem"
 	"yardlight/server/internal/syncversion"
@@ -22,6 +23,7 @@ type Service struct {
 	Versions   *syncversion.Replacer
 	Auth       *auth.Service
 	Households *household.Service
+	Messages   *message.Service
 }
 
 // Update changes the settings that request holds.
@@ -79,16 +81,16 @@ func ToDTO(user model.User) dto.User {
 }
 
 // replaceDisplayNameVersions covers the sections that show the caller's display name: the
-// household's member list and the messages of its circles.
+// household's member list and the caller's messages.
 func (s *Service) replaceDisplayNameVersions(tx *database.Tx, caller authorization.Caller) error {
+	if err := s.Messages.ReplaceVersionsForUser(tx, caller.UserID); err != nil {
+		return err
+	}
 	current, err := authorization.FindHousehold(tx, caller)
 	if err != nil || current == nil {
 		return err
 	}
-	if err := s.Versions.ReplaceForHousehold(tx, current.ID, syncversion.Profiles); err != nil {
-		return err
-	}
-	return s.Versions.ReplaceForNeighborhood(tx, current.ID, syncversion.Messages)
+	return s.Versions.ReplaceForHousehold(tx, current.ID, syncversion.Profiles)
 }
 
 func applyQuietHours(user *model.User, start, end *string) error {
