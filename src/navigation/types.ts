@@ -10,10 +10,11 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  SignIn: undefined;
+  SignIn: { email: string } | undefined;
   SignUp: { email?: string } | undefined;
-  EmailCode: { email: string; purpose: 'signIn' | 'resetPassword' };
+  EmailCode: { email: string; purpose: 'signIn' | 'resetPassword'; resendDelayMs: number };
   NewPassword: undefined;
+  Loading: undefined;
   Onboarding: undefined;
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

@@ -1,0 +1,118 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import type { WriteController } from '../../hooks/useWrite';
+import { INPUT_LIMITS } from '../../types/limits.generated';
+import { groupCode, INVITE_CODE_LENGTHS, type InvitationKind } from '../../utils/codes';
+import { createInviteCodeRules, createLengthRules } from '../../utils/formRules';
+import { parseInvitation } from '../../utils/parseInvitation';
+import { ErrorBanner } from '../ErrorBanner/ErrorBanner';
+import { TextField } from '../TextField/TextField';
+import { ModeOption } from './ModeOption';
+import type { GroupFormMode, GroupFormValues } from './useGroupForm';
+
+const CONTENT = {
+  household: {
+    create: { title: 'Create a household', subtitle: 'You’re the first one here' },
+    join: { title: 'Join a household', subtitle: 'Someone at home sent you a code' },
+    nameField: {
+      label: 'Household name',
+      hint: 'neighbors see it',
+      placeholder: 'The Parkers, or Blue House',
+      rules: createLengthRules(INPUT_LIMITS.CreateHouseholdRequest.name),
+    },
+    codeLabel: 'Household code',
+  },
+  circle: {
+    create: { title: 'Create a circle', subtitle: 'Then invite your neighbors' },
+    join: { title: 'Join a circle', subtitle: 'A neighbor sent you a code' },
+    nameField: {
+      label: 'Circle name',
+      placeholder: 'Your street or building',
+      rules: createLengthRules(INPUT_LIMITS.CreateCircleRequest.name),
+    },
+    codeLabel: 'Circle code',
+  },
+};
+
+interface GroupFieldsProps {
+  kind: InvitationKind;
+  form: UseFormReturn<GroupFormValues>;
+  write: WriteController;
+  onSubmit(): void;
+}
+
+/** The choice between creating and joining, and the one field that the choice needs. */
+export function GroupFields({ kind, form, write, onSubmit }: GroupFieldsProps) {
+  const { control, getValues, setValue } = form;
+  const mode = useWatch({ control, name: 'mode' });
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const content = CONTENT[kind];
+
+  function selectMode(selectedMode: GroupFormMode) {
+    write.clearError();
+    setValue('mode', selectedMode);
+  }
+
+  function replaceInvitationWithCode() {
+    const invitation = parseInvitation(getValues('code'));
+    if (invitation) {
+      setValue('code', groupCode(invitation.code));
+    }
+  }
+
+  return (
+    <>
+      {/* On a small phone, the options would push the field under the keyboard. */}
+      {!isKeyboardVisible && (
+        <View role="radiogroup" aria-label="Create or join" style={styles.options}>
+          <ModeOption
+            {...content.create}
+            icon={Plus}
+            isSelected={mode === 'create'}
+            onPress={() => selectMode('create')}
+          />
+          <ModeOption
+            {...content.join}
+            icon={KeyRound}
+            isSelected={mode === 'join'}
+            onPress={() => selectMode('join')}
+          />
+        </View>
+      )}
+      {mode === 'create' && (
+        <TextField
+          {...content.nameField}
+          control={control}
+          name="name"
+          autoCapitalize="words"
+          autoComplete="off"
+          returnKeyType="go"
+          onSubmitEditing={() => onSubmit()}
+        />
+      )}
+      {mode === 'join' && (
+        <TextField
+          control={control}
+          name="code"
+          label={content.codeLabel}
+          hint={`${INVITE_CODE_LENGTHS[kind]} characters`}
+          placeholder="Type it, or paste the invitation"
+          rules={{ ...createInviteCodeRules(kind), onChange: replaceInvitationWithCode }}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="go"
+          onSubmitEditing={() => onSubmit()}
+        />
+      )}
+      <ErrorBanner message={write.errorMessage} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: 8, paddingBottom: 4 },
+});

@@ -1,0 +1,48 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { usePlatform } from '../../hooks/usePlatform';
+import { formatCoordinates, getPinStatus, type HomePin } from '../../utils/homePin';
+import { Banner } from '../Banner/Banner';
+
+/** Says where the pin is, or why it cannot be confirmed. */
+export function PinStatusBanner({ pin }: { pin: HomePin }) {
+  const { MapView, links } = usePlatform();
+  const alternative = MapView ? 'move the map to your home' : 'paste coordinates';
+  switch (getPinStatus(pin)) {
+    case 'unplaced':
+      return (
+        <Banner
+          tone="neutral"
+          icon={MapPin}
+          message={`To place the pin, use your location or ${alternative}.`}
+        />
+      );
+    case 'approximate':
+      return (
+        <Banner
+          tone="warning"
+          icon={CircleDashed}
+          message={`That’s only approximate. Allow precise location, or ${alternative}.`}
+          action={{ label: 'Settings', onPress: links.openAppSettings }}
+        />
+      );
+    case 'tooCoarse':
+      return (
+        <Banner
+          tone="warning"
+          icon={ZoomIn}
+          message="Zoom in until you can see your street. From this far, the pin could be blocks off."
+        />
+      );
+    case 'valid':
+      return (
+        <Banner
+          tone="primary"
+          icon={CircleCheck}
+          message={`Pin at ${formatCoordinates(pin.camera.center)}`}
+        />
+      );
+  }
+}

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useOpenAddedCircle } from '../../hooks/useOpenAddedCircle';
+import { useWrite } from '../../hooks/useWrite';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectCircles } from '../../redux/selectors/circles';
+import { selectHousehold } from '../../redux/selectors/household';
+import { selectPendingInvitation } from '../../redux/selectors/preferences';
+import { circleSelected, invitationCleared } from '../../redux/slices/preferencesSlice';
+import { groupCode } from '../../utils/codes';
+import { Button } from '../Button/Button';
+import { ErrorBanner } from '../ErrorBanner/ErrorBanner';
+import { Sheet } from '../Sheet/Sheet';
+
+interface InvitationProps {
+  code: string;
+  householdName: string;
+  onClose(): void;
+}
+
+/** Presents the pending invitation to a user who has a household. */
+export function InvitationSheet() {
+  const dispatch = useAppDispatch();
+  const invitation = useAppSelector(selectPendingInvitation);
+  const household = useAppSelector(selectHousehold);
+  const circles = useAppSelector(selectCircles);
+  if (!invitation || !household) {
+    return null;
+  }
+  const { kind, code } = invitation;
+  const closeSheet = () => dispatch(invitationCleared());
+
+  const ownGroup = [household, ...circles].find(group => group.inviteCode === code);
+  if (ownGroup) {
+    return (
+      <Sheet
+        title={`You’re already in ${ownGroup.name}`}
+        message="This is your own invitation. Send it to anyone you’d like to join."
+        onClose={closeSheet}
+        footer={<Button label="Got it" onPress={closeSheet} />}
+      />
+    );
+  }
+  const KindSheet = kind === 'circle' ? CircleInvitationSheet : HouseholdInvitationSheet;
+  return <KindSheet code={code} householdName={household.name} onClose={closeSheet} />;
+}
+
+function CircleInvitationSheet({ code, householdName, onClose }: InvitationProps) {
+  const { runWrite, isBusy, errorMessage } = useWrite();
+  const dispatch = useAppDispatch();
+  const openAddedCircle = useOpenAddedCircle();
+
+  async function joinCircle() {
+    const result = await runWrite(api => api.joinCircle({ code }));
+    if (result.ok) {
+      onClose();
+      dispatch(circleSelected(result.value.id));
+      openAddedCircle(result.value, 'join');
+    }
+  }
+
+  return (
+    <Sheet
+      title="Join this circle?"
+      message={`You opened an invitation with the code ${groupCode(code)}. Its neighbors will see ${householdName}, your dogs, their plans and when they’re out, and a rough distance. They never see your pin.`}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorBanner message={errorMessage} />
+          <Button label="Join circle" isBusy={isBusy} onPress={joinCircle} />
+          <Button label="Not now" variant="outline" onPress={onClose} />
+        </>
+      }
+    />
+  );
+}
+
+function HouseholdInvitationSheet({ code, householdName, onClose }: InvitationProps) {
+  const navigation = useNavigation();
+
+  function openHousehold() {
+    onClose();
+    navigation.navigate('Tabs', { screen: 'Household' }, { pop: true });
+  }
+
+  return (
+    <Sheet
+      title="You already have a household"
+      message={`You can be in one household at a time, and yours is ${householdName}. To move to another, leave it first, then enter the code ${groupCode(code)}.`}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label="Got it" onPress={onClose} />
+          <Button label="Open Household" variant="outline" onPress={openHousehold} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type { Ref } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
+import type { ThemeColors } from '../../../constants/colors';
+import { RADIUS } from '../../../constants/layout';
+import { TEXT_STYLES } from '../../../constants/typography';
+import { useStyles, useTheme } from '../../../hooks/useTheme';
+import { EMAIL_CODE_LENGTH } from '../../../utils/emailCode';
+
+interface CodeInputProps {
+  /** The cells show only what is passed to the ref's setValue. */
+  ref: Ref<OtpInputRef>;
+  /** Receives the text as it was typed or pasted. */
+  onChangeText(text: string): void;
+}
+
+export function CodeInput({ ref, onChangeText }: CodeInputProps) {
+  const { colors, isDark } = useTheme();
+  const theme = useStyles(createTheme);
+  return (
+    <OtpInput
+      ref={ref}
+      numberOfDigits={EMAIL_CODE_LENGTH}
+      focusColor={colors.primary}
+      theme={theme}
+      textProps={{ maxFontSizeMultiplier: 1.3 }}
+      textInputProps={{
+        'aria-label': `${EMAIL_CODE_LENGTH}-digit code`,
+        // The library's Android default asks for a code from an SMS.
+        autoComplete: Platform.OS === 'android' ? 'email-otp' : 'one-time-code',
+        keyboardAppearance: isDark ? 'dark' : 'light',
+        // The library's limit and handler would truncate or discard a pasted "123 456".
+        maxLength: undefined,
+        onChangeText,
+      }}
+    />
+  );
+}
+
+const createTheme = (colors: ThemeColors) =>
+  StyleSheet.create({
+    containerStyle: { gap: 8 },
+    pinCodeContainerStyle: {
+      flex: 1,
+      borderWidth: 1.5,
+      borderColor: colors.border,
+      borderRadius: RADIUS.input,
+      backgroundColor: colors.surface,
+    },
+    pinCodeTextStyle: { ...TEXT_STYLES.timer, color: colors.text },
+  });
