@@ -2,10 +2,12 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Conflict, DogState, WaitRequest } from '../../types/api';
 import type { QueueEntry } from '../queueEntry';
 import { stateRestored } from '../storedState';
+import { syncSucceeded } from './connectionSlice';
 
 export interface ConflictPrompt {
   /** The own dogs whose let-out awaits the user's choice. */
   dogIds: string[];
+  /** The conflicts that opened the prompt. */
   conflicts: Conflict[];
 }
 
@@ -21,12 +23,15 @@ interface StateChangeQueueState {
   /** Device time of each dog's last let-out, bring-in or extension, keyed by dogId. */
   lastPressedAt: Partial<Record<string, number>>;
   conflictPrompt: ConflictPrompt | null;
+  /** The conflicts of a 409 overlap, until the next sync adds them to the snapshot. */
+  unsyncedConflicts: Conflict[];
 }
 
 const initialState: StateChangeQueueState = {
   entries: [],
   lastPressedAt: {},
   conflictPrompt: null,
+  unsyncedConflicts: [],
 };
 
 function removeEntry(
@@ -34,6 +39,11 @@ function removeEntry(
   { payload }: { payload: { entry: QueueEntry } },
 ) {
   state.entries = state.entries.filter(({ id }) => id !== payload.entry.id);
+}
+
+/** Keeps the identity of an empty array, so that an idle poll changes nothing. */
+function clearUnsyncedConflicts(state: StateChangeQueueState) {
+  state.unsyncedConflicts.length = 0;
 }
 
 function mergePrompts(first: ConflictPrompt | null, second: ConflictPrompt): ConflictPrompt {
@@ -79,20 +89,25 @@ export const stateChangeQueueSlice = createSlice({
         if (!isBackInside) {
           const prompt = { dogIds: [letOut.dogId], conflicts: payload.conflicts };
           state.conflictPrompt = mergePrompts(state.conflictPrompt, prompt);
+          state.unsyncedConflicts = [...state.conflictPrompt.conflicts];
         }
       }
     },
     conflictPromptOpened(state, action: PayloadAction<ConflictPrompt>) {
       state.conflictPrompt = action.payload;
+      clearUnsyncedConflicts(state);
     },
     conflictPromptDismissed(state) {
       state.conflictPrompt = null;
+      clearUnsyncedConflicts(state);
     },
   },
   extraReducers: builder => {
-    builder.addCase(stateRestored, (state, { payload }) => {
-      state.entries = payload.stateChangeQueue ?? [];
-    });
+    builder
+      .addCase(stateRestored, (state, { payload }) => {
+        state.entries = payload.stateChangeQueue ?? [];
+      })
+      .addCase(syncSucceeded, clearUnsyncedConflicts);
   },
 });
 

@@ -1,9 +1,12 @@
 import { generateId } from '../../utils/id';
 import type { OutingReference, QueuedChange } from '../queueEntry';
 import type { RootState } from '../rootReducer';
-import { selectNeighborDogsById } from '../selectors/circles';
+import {
+  selectPromptBlockedDogs,
+  selectPromptConflicts,
+  selectPromptDogs,
+} from '../selectors/conflictPrompt';
 import { selectConflicts, selectOwnDogState } from '../selectors/dogStates';
-import { selectConflictPrompt } from '../selectors/queue';
 import { selectUserId } from '../selectors/session';
 import {
   conflictPromptDismissed,
@@ -75,26 +78,19 @@ export function letDogsOut(requestedDogIds: string[]): AppThunk<PressResult> {
 /** "Go anyway": lets the prompt's dogs out, and acknowledges the conflicts that it lists. */
 export function overrideConflicts(): AppThunk<PressResult> {
   return (dispatch, getState) => {
-    const { dogIds = [], conflicts = [] } = selectConflictPrompt(getState()) ?? {};
-    const insideDogIds = dogIds.filter(id => selectOwnDogState(getState(), id)?.state === 'inside');
-    const acknowledgedDogIds = conflicts.map(conflict => conflict.dogId);
+    const dogIds = selectPromptDogs(getState()).map(dog => dog.id);
+    const acknowledgedDogIds = selectPromptConflicts(getState()).map(conflict => conflict.dogId);
     dispatch(conflictPromptDismissed());
-    return dispatch(enqueueLetOuts(insideDogIds, acknowledgedDogIds));
+    return dispatch(enqueueLetOuts(dogIds, acknowledgedDogIds));
   };
 }
 
 /** "Wait and remind me": adds the prompt's dogs that have a conflict to the wait queue. */
 export function waitForConflicts(): AppThunk<PressResult> {
   return (dispatch, getState) => {
-    const { dogIds = [], conflicts = [] } = selectConflictPrompt(getState()) ?? {};
-    const neighborDogs = selectNeighborDogsById(getState());
-    const blockedDogIds = dogIds.filter(dogId =>
-      conflicts.some(conflict => neighborDogs[conflict.dogId]?.conflictingDogIds.includes(dogId)),
-    );
-    // The server can report a conflict that the snapshot does not hold yet.
-    const waitingDogIds = blockedDogIds.length > 0 ? blockedDogIds : dogIds;
+    const dogs = selectPromptBlockedDogs(getState());
     dispatch(conflictPromptDismissed());
-    return dispatch(enqueueChanges(waitingDogIds.map(dogId => ({ kind: 'startWaiting', dogId }))));
+    return dispatch(enqueueChanges(dogs.map(dog => ({ kind: 'startWaiting', dogId: dog.id }))));
   };
 }
 

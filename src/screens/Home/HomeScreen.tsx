@@ -1,5 +1,48 @@
+import { JoinCircleCard } from '../../components/JoinCircleCard/JoinCircleCard';
+import { NotificationBanner } from '../../components/NotificationBanner/NotificationBanner';
 import { Screen } from '../../components/Screen/Screen';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl/SyncRefreshControl';
+import { useAppSelector } from '../../redux/hooks';
+import { selectCircles } from '../../redux/selectors/circles';
+import { selectHasSnapshot } from '../../redux/selectors/connection';
+import { selectActiveDogs } from '../../redux/selectors/household';
+import { ActivitySummaryCard } from '../Activity/components/ActivitySummaryCard';
+import { ConflictSheet } from './components/ConflictSheet';
+import { DogCard } from './components/DogCard';
+import { HomeHeader } from './components/HomeHeader';
+import { HomeStatusCard } from './components/HomeStatusCard';
+import { LoadingState } from './components/LoadingState';
+import { NearbyNow } from './components/NearbyNow';
+import { NoDogsState } from './components/NoDogsState';
+import { useLetOutParameter } from './hooks/useLetOutParameter';
 
 export function HomeScreen() {
-  return <Screen>{null}</Screen>;
+  useLetOutParameter();
+  const hasSnapshot = useAppSelector(selectHasSnapshot);
+  return (
+    <>
+      <Screen header={<HomeHeader />} refreshControl={<SyncRefreshControl />}>
+        {hasSnapshot ? <HomeContent /> : <LoadingState />}
+      </Screen>
+      <ConflictSheet />
+    </>
+  );
+}
+
+function HomeContent() {
+  const dogs = useAppSelector(selectActiveDogs);
+  const hasCircle = useAppSelector(state => selectCircles(state).length > 0);
+  const hasDogs = dogs.length > 0;
+  // Whatever can appear without a press comes after the dog cards, so their buttons do not move.
+  return (
+    <>
+      {hasDogs ? <HomeStatusCard /> : <NoDogsState />}
+      {dogs.map(dog => (
+        <DogCard key={dog.id} dog={dog} />
+      ))}
+      <NotificationBanner />
+      {hasCircle ? <NearbyNow /> : <JoinCircleCard />}
+      {hasDogs && <ActivitySummaryCard />}
+    </>
+  );
 }

@@ -1,0 +1,160 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createNeighborWithDog, NO_CONFLICT } from '../../../../test/fixtures/neighbors';
+import {
+  createDog,
+  createNeighborOutState,
+  createOwnOutState,
+  createPlan,
+  createWaitRequest,
+  getInstant,
+} from '../../../../test/fixtures/records';
+import { createSnapshot } from '../../../../test/fixtures/snapshot';
+import { renderScreen } from '../../../../test/renderScreen';
+import { selectQueueEntries } from '../../../redux/selectors/queue';
+import { MINUTE_MS } from '../../../utils/duration';
+import { HomeStatusCard } from './HomeStatusCard';
+
+const WAITING_FOR_REX = {
+  dogStates: [createNeighborOutState()],
+  waitRequests: [createWaitRequest()],
+};
+
+function renderCard(overrides = {}, options = {}) {
+  return renderScreen(HomeStatusCard, { snapshot: createSnapshot(overrides), ...options });
+}
+
+test('replaces "All clear" with the time of the last update when offline', async () => {
+  const { setOffline } = await renderCard();
+
+  await setOffline(true);
+
+  expect(screen.getByText('Last updated 7:42')).toBeOnTheScreen();
+  expect(screen.queryByText('All clear')).toBeNull();
+});
+
+test('stops showing the expected return once it has passed', async () => {
+  const { advanceClock } = await renderCard({
+    dogStates: [createNeighborOutState({ expectedReturnAt: getInstant(1) })],
+  });
+  expect(screen.getByText(/Usually back inside in about 1 min/)).toBeOnTheScreen();
+
+  await advanceClock(MINUTE_MS);
+
+  expect(screen.getByText('Best for Biscuit to wait.')).toBeOnTheScreen();
+});
+
+describe('look-ahead', () => {
+  test('warns 10 minutes before a conflicting plan', async () => {
+    const { advanceClock } = await renderCard({
+      plans: [createPlan({ dogId: 'rex', householdId: 'okafors', startTime: '07:53' })],
+    });
+    expect(screen.getByText('All clear')).toBeOnTheScreen();
+
+    await advanceClock(MINUTE_MS);
+
+    expect(screen.getByText('Rex goes out soon')).toBeOnTheScreen();
+  });
+
+  test('ignores the plan of a dog without a conflict', async () => {
+    await renderCard({
+      neighbors: [createNeighborWithDog('Moose', NO_CONFLICT)],
+      plans: [createPlan({ dogId: 'moose', householdId: 'moose-household', startTime: '07:45' })],
+    });
+
+    expect(screen.getByText('It’s a good time to go out.')).toBeOnTheScreen();
+  });
+});
+
+describe('group buttons', () => {
+  const bothOut = [
+    createOwnOutState(),
+    createOwnOutState({ dogId: 'olive', outingId: 'outing-2' }),
+  ];
+  const threeDogs = ['biscuit', 'olive', 'pip'].map(id => createDog({ id }));
+
+  test.each([
+    ['Let both out', 'letOut', ['biscuit', 'olive'], {}],
+    ['Bring both in', 'bringIn', ['biscuit', 'olive'], { dogStates: bothOut }],
+    ['Let all out', 'letOut', ['biscuit', 'olive', 'pip'], { dogs: threeDogs }],
+    ['Bring all in', 'bringIn', ['biscuit', 'olive'], { dogs: threeDogs, dogStates: bothOut }],
+  ])('"%s" queues %s for %j', async (name, kind, dogIds, overrides) => {
+    const { store } = await renderCard(overrides);
+
+    fireEvent.press(screen.getByRole('button', { name }));
+
+    expect(selectQueueEntries(store.getState())).toMatchObject(
+      dogIds.map(dogId => ({ kind, dogId })),
+    );
+  });
+
+  test("stay when a neighbor's dog goes out", async () => {
+    const { publishSnapshot } = await renderCard();
+
+    await publishSnapshot(createSnapshot({ dogStates: [createNeighborOutState()] }));
+
+    expect(screen.getByRole('button', { name: 'Let both out' })).toBeOnTheScreen();
+  });
+
+  test('are absent with one dog', async () => {
+    await renderCard({ dogs: [createDog()] });
+
+    expect(screen.queryByRole('button')).toBeNull();
+  });
+});
+
+describe('waiting', () => {
+  test('"Ask them" addresses the household of the blocking dog', async () => {
+    const { getCurrentRoute } = await renderCard(WAITING_FOR_REX);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Ask them' }));
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Messages',
+      params: { toHouseholdId: 'okafors' },
+    });
+  });
+
+  test('"Stop waiting" returns to the conflict', async () => {
+    await renderCard(WAITING_FOR_REX);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Stop waiting' }));
+
+    expect(screen.getByText('Rex is out')).toBeOnTheScreen();
+  });
+
+  test('"Let out" lets out the dog that has the turn', async () => {
+    const { store } = await renderCard({
+      waitRequests: [createWaitRequest({ blockingDogIds: [], turnEndsAt: getInstant(2) })],
+    });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Let out' }));
+
+    expect(selectQueueEntries(store.getState())).toMatchObject([
+      { kind: 'letOut', dogId: 'biscuit' },
+    ]);
+  });
+
+  test('says "probably inside" after an auto-return', async () => {
+    await renderCard({
+      waitRequests: [createWaitRequest({ blockingDogIds: [], clearedBy: 'auto' })],
+    });
+
+    expect(screen.getByText(/probably inside/)).toBeOnTheScreen();
+  });
+
+  test('stays visible offline', async () => {
+    await renderCard(WAITING_FOR_REX, { isOffline: true });
+
+    expect(
+      screen.getByText('Biscuit is waiting. You’re offline, so check back at 7:52.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('expires offline', async () => {
+    const { advanceClock } = await renderCard(WAITING_FOR_REX, { isOffline: true });
+
+    await advanceClock(10 * MINUTE_MS);
+
+    expect(screen.queryByText(/waiting/)).toBeNull();
+  });
+});

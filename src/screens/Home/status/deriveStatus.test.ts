@@ -1,0 +1,152 @@
+import {
+  createConflict,
+  createDog,
+  createNeighborDog,
+  createWaitRequest,
+  getInstant,
+  NOW,
+} from '../../../../test/fixtures/records';
+import { MINUTE_MS } from '../../../utils/duration';
+import { computeExpectedReturnMin, deriveStatus } from './deriveStatus';
+
+const biscuit = createDog();
+const olive = createDog({ id: 'olive', name: 'Olive' });
+const rex = createNeighborDog();
+const luna = createNeighborDog({ id: 'luna', name: 'Luna' });
+const nearbyRex = { ...rex, ...createConflict() };
+const clearRequest = createWaitRequest({ blockingDogIds: [] });
+const lunaTurn = { ...clearRequest, dogId: 'luna', turnEndsAt: getInstant(2) };
+
+function deriveWith(overrides) {
+  const input = {
+    connectionStatus: 'online',
+    lastSyncedAt: NOW,
+    insideDogs: [biscuit, olive],
+    outDogs: [],
+    nearbyDogs: [],
+    waitRequests: [],
+    neighborDogsById: { rex, luna },
+    hasNeighbor: true,
+    hasNeighborInRange: true,
+    planStarts: [],
+  };
+  return deriveStatus({ ...input, ...overrides }, NOW);
+}
+
+describe('priority', () => {
+  const pip = createDog({ id: 'pip', name: 'Pip' });
+  const causes = [
+    { kind: 'overlap', nearbyDogs: [{ ...nearbyRex, overlapDogIds: ['olive'] }] },
+    {
+      kind: 'neighborWaiting',
+      waitRequests: [createWaitRequest({ dogId: 'rex', blockingDogIds: ['olive'] })],
+    },
+    { kind: 'ownTurn', waitRequests: [{ ...clearRequest, dogId: 'pip' }] },
+    { kind: 'waiting', waitRequests: [createWaitRequest()] },
+    { kind: 'conflict', nearbyDogs: [nearbyRex] },
+    { kind: 'neighborTurn', waitRequests: [lunaTurn] },
+    { kind: 'planSoon', planStarts: [{ dog: rex, startMs: NOW }] },
+    { kind: 'calmOuting' },
+  ];
+
+  test.each(causes)('$kind precedes every later status', cause => {
+    const activeCauses = causes.slice(causes.indexOf(cause));
+
+    const status = deriveWith({
+      insideDogs: [biscuit, pip],
+      outDogs: [olive],
+      nearbyDogs: activeCauses.flatMap(({ nearbyDogs = [] }) => nearbyDogs),
+      waitRequests: activeCauses.flatMap(({ waitRequests = [] }) => waitRequests),
+      planStarts: activeCauses.flatMap(({ planStarts = [] }) => planStarts),
+    });
+
+    expect(status.kind).toBe(cause.kind);
+  });
+
+  test.each(['updating', 'offline'])('%s precedes an own turn', connectionStatus => {
+    expect(deriveWith({ connectionStatus, waitRequests: [clearRequest] }).kind).toBe(
+      connectionStatus,
+    );
+  });
+});
+
+test('is not clear without a neighbor in range', () => {
+  expect(deriveWith({ hasNeighborInRange: false }).kind).toBe('noNeighborInRange');
+});
+
+describe('a conflict in the other direction only', () => {
+  const nearbyDogs = [{ ...nearbyRex, conflictingDogIds: [] }];
+
+  test('leaves an inside dog clear', () => {
+    expect(deriveWith({ nearbyDogs }).kind).toBe('clear');
+  });
+
+  test('is an overlap for a dog that is out', () => {
+    expect(deriveWith({ nearbyDogs, insideDogs: [], outDogs: [biscuit, olive] })).toMatchObject({
+      kind: 'overlap',
+      ownDogs: [biscuit],
+    });
+  });
+});
+
+describe('wait queue', () => {
+  test('ignores an own request at expiresAt', () => {
+    const waitRequests = [createWaitRequest({ expiresAt: getInstant() })];
+
+    expect(deriveWith({ waitRequests, nearbyDogs: [nearbyRex] }).kind).toBe('conflict');
+  });
+
+  test("ignores a neighbor's request once the blocking dog is inside", () => {
+    const waitRequests = [createWaitRequest({ dogId: 'rex', blockingDogIds: ['biscuit'] })];
+
+    expect(deriveWith({ waitRequests }).kind).toBe('clear');
+  });
+
+  test("ignores a neighbor's turn at turnEndsAt", () => {
+    expect(deriveWith({ waitRequests: [{ ...lunaTurn, turnEndsAt: getInstant() }] }).kind).toBe(
+      'clear',
+    );
+  });
+
+  test('ignores the turn of a dog without a conflict', () => {
+    expect(deriveWith({ waitRequests: [lunaTurn], insideDogs: [olive] }).kind).toBe('clear');
+  });
+
+  test('waits again when an unused turn has passed to a neighbor', () => {
+    expect(deriveWith({ waitRequests: [clearRequest, lunaTurn] })).toMatchObject({
+      kind: 'waiting',
+      precedingDogs: [luna],
+    });
+  });
+});
+
+test.each([
+  [-2, 'clear', false],
+  [-1, 'planSoon', true],
+  [10, 'planSoon', true],
+  [11, 'clear', true],
+  [720, 'clear', true],
+  [721, 'clear', false],
+])('a plan in %i min gives %s, with the plan: %s', (offsetMin, kind, hasPlan) => {
+  const plan = { dog: rex, startMs: NOW + offsetMin * MINUTE_MS };
+
+  expect(deriveWith({ planStarts: [plan] })).toMatchObject({
+    kind,
+    plan: hasPlan ? plan : undefined,
+  });
+});
+
+test.each([
+  [[4], 4],
+  [[0.2], 1],
+  [[2, 6], 6],
+  [[0], undefined],
+  [[4, -1], undefined],
+  [[4, undefined], undefined],
+])('returns expected in %j min give an estimate of %s', (offsetsMin, expectedMin) => {
+  const conflicts = offsetsMin.map(offset =>
+    createConflict({ expectedReturnAt: offset === undefined ? undefined : getInstant(offset) }),
+  );
+
+  expect(computeExpectedReturnMin(conflicts, NOW)).toBe(expectedMin);
+});

@@ -1,0 +1,64 @@
+import type { ConnectionStatus } from '../../../redux/slices/connectionSlice';
+import type { Dog } from '../../../types/api';
+import { formatCount } from '../../../utils/text';
+import type { Description, FormatInstant } from './describeStatus';
+import { createNeighborPhrase, createOwnPhrase, getNames } from './dogPhrases';
+import type { NeighborTurn } from './waitQueue';
+
+export interface PromptStatus {
+  connectionStatus: ConnectionStatus;
+  ownDogs: Dog[];
+  /** The ownDogs that have a conflict. */
+  blockedDogs: Dog[];
+  /** The conflicting dogs that are out now. */
+  conflictNames: string[];
+  /** The conflicting dogs that were out when the prompt opened. */
+  initialConflictNames: string[];
+  expectedReturnMin?: number;
+  neighborTurn?: NeighborTurn;
+}
+
+/** Words the conflict sheet. */
+export function describePrompt(status: PromptStatus, formatInstant: FormatInstant): Description {
+  if (status.conflictNames.length === 0) {
+    return {
+      title: `${createNeighborPhrase(status.initialConflictNames).withVerb} back inside`,
+      message: formatClearedMessage(status, formatInstant),
+    };
+  }
+  const neighborDogs = createNeighborPhrase(status.conflictNames);
+  if (status.connectionStatus === 'online') {
+    return {
+      title: `${neighborDogs.withVerb} outside right now`,
+      message: formatConflictMessage(status),
+    };
+  }
+  return {
+    title: `${neighborDogs.text} may still be outside`,
+    message:
+      status.connectionStatus === 'offline'
+        ? 'You’re offline, so we can’t check. We can still remind you in 10 minutes.'
+        : 'We’re checking for the latest.',
+  };
+}
+
+function formatConflictMessage({ ownDogs, blockedDogs, expectedReturnMin }: PromptStatus): string {
+  const advice = expectedReturnMin
+    ? `Usually back inside in about ${formatCount(expectedReturnMin, 'minute')}.`
+    : 'A short wait keeps things calm.';
+  return blockedDogs.length < ownDogs.length
+    ? `${advice} This only concerns ${createOwnPhrase(blockedDogs).text}.`
+    : advice;
+}
+
+function formatClearedMessage(status: PromptStatus, formatInstant: FormatInstant): string {
+  if (status.connectionStatus !== 'online') {
+    return 'That may have changed since the last update.';
+  }
+  if (status.neighborTurn) {
+    const { neighborDogs, turnEndsAt } = status.neighborTurn;
+    const names = createNeighborPhrase(getNames(neighborDogs)).text;
+    return `${names} waited, so it’s their turn until ${formatInstant(turnEndsAt)}.`;
+  }
+  return `${createOwnPhrase(status.ownDogs).text} can go out now.`;
+}
