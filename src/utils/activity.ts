@@ -1,5 +1,91 @@
-import type { OutingCounts } from '../types/api';
+import dayjs from 'dayjs';
+import type { Outing, OutingCounts } from '../types/api';
+import { addDays } from './calendarDate';
+import { formatDuration, MINUTE_MS, SECOND_MS } from './duration';
+import { formatCount } from './text';
+import { convertInstantToWallClock } from './timeZone';
+
+/** A shorter outing is an accidental press. The server's counts use the same threshold. */
+const MIN_OUTING_DURATION_MS = 15 * SECOND_MS;
+
+export interface OutingDay {
+  /** YYYY-MM-DD */
+  date: string;
+  outings: Outing[];
+}
+
+export interface OverlapTrend {
+  direction: 'down' | 'up' | 'flat';
+  label: string;
+}
 
 export function countOutings({ calmCount, overlappedCount }: OutingCounts): number {
   return calmCount + overlappedCount;
+}
+
+/** Returns null unless both weeks have outings to compare. */
+export function getOverlapTrend(
+  week: OutingCounts,
+  previousWeek: OutingCounts,
+): OverlapTrend | null {
+  if (countOutings(week) === 0 || countOutings(previousWeek) === 0) {
+    return null;
+  }
+  const difference = week.overlappedCount - previousWeek.overlappedCount;
+  if (difference < 0) {
+    return { direction: 'down', label: formatCount(-difference, 'fewer overlap') };
+  }
+  if (difference > 0) {
+    return { direction: 'up', label: formatCount(difference, 'more overlap') };
+  }
+  return {
+    direction: 'flat',
+    label: week.overlappedCount === 0 ? 'Still no overlaps' : 'Overlaps unchanged',
+  };
+}
+
+/** Names the overlaps of one cluster among all of the week's: "All 3 overlaps", "3 of 5 overlaps". */
+export function formatOverlapShare(clusterCount: number, totalCount: number): string {
+  if (clusterCount < totalCount) {
+    return `${clusterCount} of ${totalCount} overlaps`;
+  }
+  return clusterCount === 2 ? 'Both overlaps' : `All ${clusterCount} overlaps`;
+}
+
+/** Returns null while the outing is open. */
+function getDurationMs({ startedAt, endedAt }: Outing): number | null {
+  return endedAt ? Date.parse(endedAt) - Date.parse(startedAt) : null;
+}
+
+export function formatOutingDuration(outing: Outing): string {
+  const durationMs = getDurationMs(outing);
+  if (durationMs === null) {
+    return 'out now';
+  }
+  return durationMs < MINUTE_MS ? 'under 1 min' : formatDuration(durationMs);
+}
+
+/** Groups by the start date in timeZone, keeps the order, and leaves out accidental presses. */
+export function groupOutingsByDay(outings: Outing[], timeZone: string): OutingDay[] {
+  const days = new Map<string, OutingDay>();
+  for (const outing of outings) {
+    const durationMs = getDurationMs(outing);
+    if (durationMs === null || durationMs >= MIN_OUTING_DURATION_MS) {
+      const { date } = convertInstantToWallClock(Date.parse(outing.startedAt), timeZone);
+      const day = days.get(date) ?? { date, outings: [] };
+      day.outings.push(outing);
+      days.set(date, day);
+    }
+  }
+  return [...days.values()];
+}
+
+export function formatHistoryDate(date: string, today: string): string {
+  if (date === today) {
+    return 'Today';
+  }
+  if (date === addDays(today, -1)) {
+    return 'Yesterday';
+  }
+  return dayjs(date).format(dayjs(date).isSame(today, 'year') ? 'dddd, MMM D' : 'ddd, MMM D, YYYY');
 }

@@ -1,10 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useAppSelector } from '../../redux/hooks';
-import { selectIsOnline } from '../../redux/selectors/connection';
-import { selectOutingsVersion } from '../../redux/selectors/outings';
 import { getErrorMessage } from '../../services/errorMessages';
 import type { Activity } from '../../types/api';
+import { useReloadOnOutingChange } from './useReloadOnOutingChange';
 
 interface ActivityResult {
   /** The last summary that loaded. A failed reload keeps it. */
@@ -12,18 +10,17 @@ interface ActivityResult {
   errorMessage?: string;
 }
 
-/** Loads the 7-day summary, and again when an own outing changes or the app comes back online. */
-export function useActivity(): ActivityResult & { reloadActivity(): Promise<void> } {
+/** Loads the 7-day summary and keeps it current. */
+export function useActivity(): ActivityResult & { reload(): Promise<void> } {
   const { api } = useRuntime();
-  const isOnline = useAppSelector(selectIsOnline);
-  const outingsVersion = useAppSelector(selectOutingsVersion);
   const [result, setResult] = useState<ActivityResult>({});
   const latestRequestId = useRef(0);
 
-  const reloadActivity = useCallback(async () => {
+  const reload = useCallback(async () => {
     const requestId = ++latestRequestId.current;
+    setResult(({ activity }) => ({ activity }));
     const update = await api.getActivity().then(
-      activity => ({ activity, errorMessage: undefined }),
+      activity => ({ activity }),
       error => ({ errorMessage: getErrorMessage(error) }),
     );
     if (requestId === latestRequestId.current) {
@@ -32,10 +29,9 @@ export function useActivity(): ActivityResult & { reloadActivity(): Promise<void
   }, [api]);
 
   useEffect(() => {
-    if (isOnline) {
-      reloadActivity();
-    }
-  }, [isOnline, outingsVersion, reloadActivity]);
+    reload();
+  }, [reload]);
+  useReloadOnOutingChange(reload);
 
-  return { ...result, reloadActivity };
+  return { ...result, reload };
 }

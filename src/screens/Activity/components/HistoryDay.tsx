@@ -1,0 +1,20 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListCard } from '../../../components/ListCard/ListCard';
+import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
+import { GAP } from '../../../constants/layout';
+import { formatHistoryDate, type OutingDay } from '../../../utils/activity';
+import { OutingRow } from './OutingRow';
+
+export const HistoryDay = memo(({ day, today }: { day: OutingDay; today: string }) => (
+  <View style={styles.day}>
+    <SectionHeader title={formatHistoryDate(day.date, today)} />
+    <ListCard>
+      {day.outings.map(outing => (
+        <OutingRow key={outing.id} outing={outing} />
+      ))}
+    </ListCard>
+  </View>
+));
+
+const styles = StyleSheet.create({ day: { gap: GAP } });

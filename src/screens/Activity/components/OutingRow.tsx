@@ -1,0 +1,47 @@
+import Zap from 'lucide-react-native/icons/zap';
+import { View } from 'react-native';
+import { Badge } from '../../../components/Badge/Badge';
+import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
+import { Row } from '../../../components/Row/Row';
+import { useFormatTime } from '../../../hooks/useFormatTime';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectDog, selectMembers } from '../../../redux/selectors/household';
+import { selectHouseholdTimeZone } from '../../../redux/selectors/planDetails';
+import type { Outing } from '../../../types/api';
+import { formatOutingDuration } from '../../../utils/activity';
+import { convertInstantToWallClock } from '../../../utils/timeZone';
+
+export function OutingRow({ outing }: { outing: Outing }) {
+  const { formatWallClockTime } = useFormatTime();
+  const timeZone = useAppSelector(selectHouseholdTimeZone);
+  const dog = useAppSelector(state => selectDog(state, outing.dogId));
+  const member = useAppSelector(selectMembers).find(({ userId }) => userId === outing.startedBy);
+  if (!dog) {
+    return null;
+  }
+  const formatTime = (instant: string) =>
+    formatWallClockTime(convertInstantToWallClock(Date.parse(instant), timeZone).time);
+  const startTime = formatTime(outing.startedAt);
+  const timeRange = outing.endedAt
+    ? `${startTime}–${formatTime(outing.endedAt)}`
+    : `Since ${startTime}`;
+  const detail = outing.endReason === 'auto' ? 'auto-return' : member?.displayName;
+  return (
+    <View accessible>
+      <Row
+        leading={<DogAvatar dog={dog} size={44} />}
+        title={`${dog.name} · ${formatOutingDuration(outing)}`}
+        subtitle={detail ? `${timeRange} · ${detail}` : timeRange}
+        trailing={<OutcomeBadge outing={outing} />}
+      />
+    </View>
+  );
+}
+
+/** An open outing can still overlap, so it is not labeled calm. */
+function OutcomeBadge({ outing }: { outing: Outing }) {
+  if (outing.overlapped) {
+    return <Badge tone="warning" icon={Zap} label="Overlap" />;
+  }
+  return outing.endedAt ? <Badge tone="primary" label="Calm" /> : null;
+}
