@@ -1,0 +1,176 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createProblemResponse } from '../../../test/fakes/fakeServer';
+import { createDog, createNeighbor } from '../../../test/fixtures/records';
+import { createSnapshot } from '../../../test/fixtures/snapshot';
+import { renderScreen } from '../../../test/renderScreen';
+import { DogEditorScreen } from './DogEditorScreen';
+
+const RESPONSES = {
+  'POST /dogs': ({ body }) => ({ status: 201, body: createDog(body) }),
+  'PATCH /dogs/biscuit': ({ body }) => ({ body: createDog(body) }),
+};
+
+async function renderEditor({ dogId, snapshot, isOffline } = {}) {
+  const fixture = await renderScreen(DogEditorScreen, {
+    params: { dogId },
+    responses: RESPONSES,
+    snapshot,
+    isOffline,
+  });
+  async function pressButton(name) {
+    fireEvent.press(screen.getByRole('button', { name }));
+    await fixture.advanceClock();
+  }
+  return { ...fixture, pressButton };
+}
+
+function fillField(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+describe('a new dog', () => {
+  test('is created with the entered values', async () => {
+    const { server, pressButton } = await renderEditor();
+
+    fillField('Name', ' Pip ');
+    fireEvent.press(screen.getByLabelText('pointed ears'));
+    fireEvent.press(screen.getByLabelText('gray coat'));
+    await pressButton('Save');
+
+    expect(server.getWrites()).toMatchObject([
+      {
+        route: 'POST /dogs',
+        body: { name: 'Pip', reactivity: 'medium', earShape: 'pointed', coat: 'gray' },
+      },
+    ]);
+  });
+
+  test('starts with a coat that no other dog has', async () => {
+    await renderEditor();
+
+    expect(screen.getByRole('radio', { name: 'brown coat' })).toBeChecked();
+  });
+
+  test('requires a name', async () => {
+    const { server, pressButton } = await renderEditor();
+
+    fillField('Name', '  ');
+    await pressButton('Save');
+
+    expect(screen.getByText('Enter your dog’s name')).toBeOnTheScreen();
+    expect(server.getWrites()).toEqual([]);
+  });
+
+  test('replaces the editor with trigger setup when a neighbor’s dog is in range', async () => {
+    const { server, navigation, pressButton } = await renderEditor();
+
+    fillField('Name', 'Pip');
+    await pressButton('Save');
+
+    const dogId = server.getWrites()[0].body.id;
+    expect(navigation.getRootState().routes).toMatchObject([
+      { name: 'Previous' },
+      { name: 'TriggerSetup', params: { dogId } },
+    ]);
+  });
+
+  test('goes back when every neighbor is out of range', async () => {
+    const snapshot = createSnapshot({ neighbors: [createNeighbor({ distanceBand: 'over500' })] });
+    const { getCurrentRoute, pressButton } = await renderEditor({ snapshot });
+
+    fillField('Name', 'Pip');
+    await pressButton('Save');
+
+    expect(getCurrentRoute().name).toBe('Previous');
+  });
+
+  test('keeps its id across retries', async () => {
+    const { server, pressButton } = await renderEditor();
+    server.setResponseOnce('POST /dogs', createProblemResponse(500, 'internal'));
+
+    fillField('Name', 'Pip');
+    await pressButton('Save');
+    await pressButton('Save');
+
+    const [firstRequest, secondRequest] = server.getWrites();
+    expect(secondRequest.body.id).toBe(firstRequest.body.id);
+  });
+
+  test('is updated when a repeated create returns older values', async () => {
+    const { server, pressButton } = await renderEditor();
+    server.setResponse('POST /dogs', ({ body }) => ({ body: createDog({ ...body, name: 'Pip' }) }));
+
+    fillField('Name', 'Pippa');
+    await pressButton('Save');
+
+    expect(server.getWrites()[1].body).toEqual({ name: 'Pippa' });
+  });
+});
+
+describe('an existing dog', () => {
+  test('sends only the edited fields, also after another member’s change', async () => {
+    const { server, publishSnapshot, pressButton } = await renderEditor({ dogId: 'biscuit' });
+    await publishSnapshot(createSnapshot({ dogs: [createDog({ reactivity: 'high' })] }));
+
+    fillField('Notes', 'Shy');
+    await pressButton('Save');
+
+    expect(server.getWrites()[0].body).toEqual({ notes: 'Shy' });
+  });
+
+  test('closes without a request when nothing changed', async () => {
+    const { server, getCurrentRoute, pressButton } = await renderEditor({ dogId: 'biscuit' });
+
+    await pressButton('Save');
+
+    expect(getCurrentRoute().name).toBe('Previous');
+    expect(server.getWrites()).toEqual([]);
+  });
+
+  test('rejects notes over 200 characters', async () => {
+    const { server, pressButton } = await renderEditor({ dogId: 'biscuit' });
+
+    fillField('Notes', 'a'.repeat(201));
+    await pressButton('Save');
+
+    expect(screen.getByText('201/200')).toBeOnTheScreen();
+    expect(server.getWrites()).toEqual([]);
+  });
+
+  test('keeps the values after a failed save', async () => {
+    const { pressButton } = await renderEditor({ dogId: 'biscuit', isOffline: true });
+
+    fillField('Name', 'Cookie');
+    await pressButton('Save');
+
+    expect(screen.getByText('No connection, try again')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Cookie');
+  });
+
+  test('asks before discarding changes', async () => {
+    const { pressButton } = await renderEditor({ dogId: 'biscuit' });
+
+    fillField('Name', 'Cookie');
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('is archived after a confirmation', async () => {
+    const { server, pressButton } = await renderEditor({ dogId: 'biscuit' });
+
+    await pressButton('Archive Biscuit');
+    await pressButton('Archive');
+
+    expect(server.getWrites()).toMatchObject([{ body: { archived: true } }]);
+  });
+
+  test('can be restored while archived', async () => {
+    const snapshot = createSnapshot({ dogs: [createDog({ archived: true })] });
+    const { server, pressButton } = await renderEditor({ dogId: 'biscuit', snapshot });
+
+    await pressButton('Restore Biscuit');
+
+    expect(server.getWrites()).toMatchObject([{ body: { archived: false } }]);
+  });
+});

@@ -1,0 +1,23 @@
+import { Footnote } from '../../../components/Footnote/Footnote';
+import { InviteCard } from '../../../components/InviteCard/InviteCard';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectIsAdmin, selectMembers } from '../../../redux/selectors/household';
+import type { Household } from '../../../types/api';
+
+const MAX_MEMBERS = 10;
+
+export function InviteSection({ household }: { household: Household }) {
+  const members = useAppSelector(selectMembers);
+  const isAdmin = useAppSelector(selectIsAdmin);
+  if (members.length >= MAX_MEMBERS) {
+    return (
+      <Footnote>
+        A household can have up to {MAX_MEMBERS} members. Someone new can join once there’s room.
+      </Footnote>
+    );
+  }
+  if (!isAdmin) {
+    return <Footnote>To add someone at home, ask your admin for the invite code.</Footnote>;
+  }
+  return <InviteCard kind="household" group={household} />;
+}
