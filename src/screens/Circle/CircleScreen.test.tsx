@@ -1,0 +1,172 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  createCircle,
+  createHousehold,
+  createMessage,
+  createNeighbor,
+  createNeighborOutState,
+} from '../../../test/fixtures/records';
+import { createSnapshot } from '../../../test/fixtures/snapshot';
+import { renderScreen } from '../../../test/renderScreen';
+import { CircleScreen } from './CircleScreen';
+
+const MEMBER_CIRCLE = createCircle({
+  organizerHouseholdId: 'okafors',
+  inviteCode: undefined,
+  inviteUrl: undefined,
+});
+const DISTANT_NEIGHBOR = createNeighbor({ distanceBand: 'over500' });
+const CORNER_HOUSE = createNeighbor({ id: 'corner', name: 'Corner House', dogs: [] });
+
+const renderCircle = (overrides = {}, options = {}) =>
+  renderScreen(CircleScreen, { snapshot: createSnapshot(overrides), ...options });
+const pressText = text => fireEvent.press(screen.getByText(text));
+
+describe('states', () => {
+  test('offers to join when there is no circle', async () => {
+    const { getCurrentRoute } = await renderCircle({ circles: [], neighbors: [] });
+
+    pressText('Enter a code');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'AddCircle', params: { mode: 'join' } });
+  });
+
+  test('lists the own household when no neighbor has joined', async () => {
+    await renderCircle({ circles: [createCircle({ householdIds: ['lindqvists'] })] });
+
+    expect(screen.getByText('No neighbors yet')).toBeOnTheScreen();
+    expect(screen.getByText('The Lindqvists')).toBeOnTheScreen();
+  });
+
+  test('shows a neighbor’s dog going out', async () => {
+    const { publishSnapshot } = await renderCircle();
+
+    await publishSnapshot(createSnapshot({ dogStates: [createNeighborOutState()] }));
+
+    expect(screen.getByText('Out · 6 min')).toBeOnTheScreen();
+  });
+
+  test('links the admin to the home pin when every neighbor is over 500 m away', async () => {
+    const { getCurrentRoute } = await renderCircle({ neighbors: [DISTANT_NEIGHBOR] });
+
+    pressText('Check pin');
+
+    expect(getCurrentRoute().name).toBe('HouseholdEditor');
+  });
+
+  test('refers other members to the admin about the home pin', async () => {
+    await renderCircle({
+      neighbors: [DISTANT_NEIGHBOR],
+      household: createHousehold({ adminUserId: 'sam' }),
+    });
+
+    expect(screen.getByText(/Ask your household’s admin/)).toBeOnTheScreen();
+  });
+
+  test('shows the time of the last update while offline', async () => {
+    await renderCircle({}, { isOffline: true });
+
+    expect(screen.getByText(/Last updated 7:42/)).toBeOnTheScreen();
+  });
+});
+
+describe('trigger links', () => {
+  test('labels a conflict without an own link as "May bark"', async () => {
+    await renderCircle({ triggerLinks: [] });
+
+    expect(screen.getByText('Inside · May bark')).toBeOnTheScreen();
+  });
+
+  test('deletes a link when its checkbox is cleared', async () => {
+    const { server, advanceClock } = await renderCircle();
+    pressText('Inside · Biscuit reacts to Rex');
+
+    fireEvent.press(screen.getByLabelText('Biscuit reacts to Rex'));
+    await advanceClock();
+
+    expect(server.getWrites()).toMatchObject([{ route: 'DELETE /trigger-links/link-1' }]);
+  });
+
+  test('reverts the checkbox and shows the error when saving fails', async () => {
+    const { advanceClock } = await renderCircle();
+    pressText('Rex');
+
+    fireEvent.press(screen.getByLabelText('Olive reacts to Rex'));
+    await advanceClock();
+
+    expect(screen.getByLabelText('Olive reacts to Rex')).not.toBeChecked();
+    expect(screen.getByText('No connection, try again')).toBeOnTheScreen();
+  });
+});
+
+describe('management', () => {
+  test('offers no removal to a household that is not the organizer', async () => {
+    await renderCircle({ circles: [MEMBER_CIRCLE] });
+
+    fireEvent.press(screen.getByLabelText('Options for The Okafors'));
+
+    expect(screen.getByText('Send a message')).toBeOnTheScreen();
+    expect(screen.queryByText('Remove from circle')).toBeNull();
+  });
+
+  test('tells the organizer about reported messages', async () => {
+    const body = { items: [{ message: createMessage(), reportCount: 2 }] };
+    await renderCircle({}, { responses: { 'GET /circles/alder-street/reports': { body } } });
+
+    expect(screen.getByText('1 reported message')).toBeOnTheScreen();
+  });
+
+  test('names the longest-standing household as the next organizer', async () => {
+    await renderCircle({
+      circles: [createCircle({ householdIds: ['lindqvists', 'corner', 'okafors'] })],
+      neighbors: [createNeighbor(), CORNER_HOUSE],
+    });
+    pressText('Alder Street');
+
+    pressText('Leave circle');
+
+    expect(screen.getByText(/Corner House will become the organizer/)).toBeOnTheScreen();
+  });
+
+  test('warns the last household that leaving deletes the circle', async () => {
+    await renderCircle({ circles: [createCircle({ householdIds: ['lindqvists'] })] });
+    pressText('Alder Street');
+
+    pressText('Leave circle');
+
+    expect(screen.getByText(/the circle and its messages will be deleted/)).toBeOnTheScreen();
+  });
+
+  test('keeps the typed name when renaming fails', async () => {
+    const { advanceClock } = await renderCircle();
+    pressText('Alder Street');
+    pressText('Rename circle');
+    fireEvent.changeText(screen.getByLabelText('Circle name'), 'Alder Loop');
+
+    pressText('Save name');
+    await advanceClock();
+
+    expect(screen.getByText('No connection, try again')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Alder Loop')).toBeOnTheScreen();
+  });
+
+  test('explains the limit instead of offering a sixth circle', async () => {
+    await renderCircle({
+      circles: [1, 2, 3, 4, 5].map(index => createCircle({ id: `circle-${index}` })),
+    });
+
+    pressText('Manage circles');
+
+    expect(screen.getByText(/up to 5 circles/)).toBeOnTheScreen();
+    expect(screen.queryByText('Create a circle')).toBeNull();
+  });
+
+  test('closes the sheet when it opens another screen', async () => {
+    await renderCircle();
+    pressText('Manage circles');
+
+    pressText('Create a circle');
+
+    expect(screen.queryByText('Your circles', { includeHiddenElements: true })).toBeNull();
+  });
+});

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Zap from 'lucide-react-native/icons/zap';
+import { View } from 'react-native';
+import { Banner } from '../../../components/Banner/Banner';
+import { EmptyState } from '../../../components/EmptyState/EmptyState';
+import { InviteCard } from '../../../components/InviteCard/InviteCard';
+import { Note } from '../../../components/Note/Note';
+import { OfflineBanner } from '../../../components/OfflineBanner/OfflineBanner';
+import { useStyles } from '../../../hooks/useTheme';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectIsOrganizer } from '../../../redux/selectors/circleMembers';
+import { selectIsAdmin } from '../../../redux/selectors/household';
+import type { Circle, Neighbor } from '../../../types/api';
+import { isInRange } from '../../../utils/distanceBand';
+import { createStyles } from '../CircleScreen.styles';
+import { ReportsBanner } from './ReportsBanner';
+
+interface CircleListHeaderProps {
+  circle: Circle;
+  neighbors: Neighbor[];
+}
+
+export function CircleListHeader({ circle, neighbors }: CircleListHeaderProps) {
+  const styles = useStyles(createStyles);
+  const isOrganizer = useAppSelector(state => selectIsOrganizer(state, circle));
+  return (
+    <View style={styles.section}>
+      <OfflineBanner />
+      <InviteCard kind="circle" group={circle} />
+      {isOrganizer && <ReportsBanner circleId={circle.id} />}
+      <NeighborsHint neighbors={neighbors} />
+    </View>
+  );
+}
+
+function NeighborsHint({ neighbors }: { neighbors: Neighbor[] }) {
+  const navigation = useNavigation();
+  const isAdmin = useAppSelector(selectIsAdmin);
+
+  if (neighbors.length === 0) {
+    return (
+      <EmptyState
+        title="No neighbors yet"
+        message="Share the code with the dog owners next door. They’ll appear here when they join."
+      />
+    );
+  }
+  if (neighbors.some(neighbor => isInRange(neighbor.distanceBand))) {
+    return <Note icon={Zap} text="Tap a dog to mark “My dog reacts to this dog”." />;
+  }
+  const advice = isAdmin
+    ? 'Is your home pin right?'
+    : 'Ask your household’s admin to check the home pin.';
+  const action = { label: 'Check pin', onPress: () => navigation.navigate('HouseholdEditor') };
+  return (
+    <Banner
+      tone="warning"
+      icon={MapPin}
+      message={`Everyone here is over 500 m away. ${advice}`}
+      action={isAdmin ? action : undefined}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import { useEffect } from 'react';
+import { Banner } from '../../../components/Banner/Banner';
+import { useReports } from '../../../hooks/useReports';
+import { formatCount } from '../../../utils/text';
+
+export function ReportsBanner({ circleId }: { circleId: string }) {
+  const navigation = useNavigation();
+  const { items = [], hasMore, reload } = useReports(circleId);
+
+  // Reports are not part of the snapshot, so no sync updates them.
+  useEffect(() => navigation.addListener('focus', reload), [navigation, reload]);
+
+  if (items.length === 0) {
+    return null;
+  }
+  const countText = formatCount(items.length, 'reported message');
+  return (
+    <Banner
+      tone="neutral"
+      icon={Flag}
+      message={hasMore ? `Over ${countText}` : countText}
+      action={{ label: 'Review', onPress: () => navigation.navigate('Reports', { circleId }) }}
+    />
+  );
+}
