@@ -1,9 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Message } from '../../types/api';
+import { findDraftRecipientId, getDraftKey } from '../../utils/messageDrafts';
 import { shareResults } from '../../utils/structuralSharing';
 import type { RootState } from '../rootReducer';
 import type { ReadMarker } from '../slices/preferencesSlice';
-import { selectCircles } from './circles';
+import { selectCircle, selectCircles, selectSelectedCircle } from './circles';
 import { EMPTY_ARRAY } from './empty';
 import { selectHouseholdId } from './household';
 
@@ -20,8 +21,17 @@ const selectMessagesByCircleId = createSelector(
 export const selectCircleMessages = (state: RootState, circleId: string): Message[] =>
   selectMessagesByCircleId(state)[circleId] ?? EMPTY_ARRAY;
 
-export const selectMessageDraft = (state: RootState, circleId: string) =>
-  state.preferences.account.messageDrafts[circleId] ?? '';
+export const selectMessageDraft = (state: RootState, circleId: string, recipientId?: string) =>
+  state.preferences.account.messageDrafts[getDraftKey(circleId, recipientId)] ?? '';
+
+/** Prefers the selected circle, unless only another circle includes recipientId. */
+export function selectDefaultThreadCircleId(state: RootState, recipientId?: string) {
+  const selectedCircle = selectSelectedCircle(state);
+  const sharedCircle = [selectedCircle, ...selectCircles(state)].find(circle =>
+    circle?.householdIds.some(id => id === recipientId),
+  );
+  return (sharedCircle ?? selectedCircle)?.id;
+}
 
 /** Also compares createdAt, because the marked message can be deleted or hidden. */
 function getMessagesAfter(messages: Message[], marker: ReadMarker): Message[] {
@@ -53,3 +63,21 @@ export const selectUnreadCounts = createSelector(
 
 export const selectTotalUnreadCount = (state: RootState) =>
   Object.values(selectUnreadCounts(state)).reduce((total, count) => total + count, 0);
+
+/** The recipient of an unsent direct message, or else the sender of an unread one that ends the thread. */
+export function selectDefaultRecipientId(state: RootState, circleId: string) {
+  const newestMessage = selectCircleMessages(state, circleId).at(0);
+  const isUnreadDirectMessage =
+    selectUnreadCounts(state)[circleId] > 0 &&
+    newestMessage?.toHouseholdId === selectHouseholdId(state);
+  return (
+    findDraftRecipientId(state.preferences.account.messageDrafts, circleId) ??
+    (isUnreadDirectMessage ? newestMessage?.fromHouseholdId : undefined)
+  );
+}
+
+/** The sender's household, if it is a neighbor that is still in the message's circle. */
+export const selectReplyRecipientId = (state: RootState, message: Message) =>
+  selectCircle(state, message.circleId)?.householdIds.find(
+    id => id === message.fromHouseholdId && id !== selectHouseholdId(state),
+  );

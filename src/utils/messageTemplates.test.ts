@@ -1,0 +1,15 @@
+import { listTemplateMessages } from './messageTemplates';
+
+test('lists one let-out message per dog and the three fixed messages', () => {
+  expect(listTemplateMessages(['Biscuit', 'Olive'], false).map(({ text }) => text)).toEqual([
+    'Letting Biscuit out now',
+    'Letting Olive out now',
+    'Could you wait 10 minutes?',
+    'All clear, dogs are in',
+    'Thanks!',
+  ]);
+});
+
+test('starts with the request to wait for a direct message', () => {
+  expect(listTemplateMessages(['Biscuit'], true)[0].template).toBe('waitTenMinutes');
+});
