@@ -13,17 +13,22 @@ import (
 	fiberrecover "github.com/gofiber/fiber/v2/middleware/recover"
 	"github.com/jonboulle/clockwork"
 
+	"yardlight/server/internal/activity"
 	"yardlight/server/internal/auth"
 	"yardlight/server/internal/circle"
 	"yardlight/server/internal/database"
+	"yardlight/server/internal/dog"
 	"yardlight/server/internal/household"
 	"yardlight/server/internal/message"
 	"yardlight/server/internal/notification"
+	"yardlight/server/internal/outing"
 	"yardlight/server/internal/plan"
 	"yardlight/server/internal/problem"
 	"yardlight/server/internal/ratelimit"
 	"yardlight/server/internal/realtime"
+	"yardlight/server/internal/snapshot"
 	"yardlight/server/internal/user"
+	"yardlight/server/internal/waitqueue"
 )
 
 const (
@@ -45,9 +50,14 @@ type Dependencies struct {
 	Users         *user.Service
 	Households    *household.Service
 	Circles       *circle.Service
+	Dogs          *dog.Service
+	Outings       *outing.Service
+	WaitQueue     *waitqueue.Service
+	Activity      *activity.Service
 	Plans         *plan.Service
 	Messages      *message.Service
 	Notifications *notification.Service
+	Snapshots     *snapshot.Service
 }
 
 type handlers struct {

@@ -14,19 +14,24 @@ import (
 	"github.com/jonboulle/clockwork"
 	"golang.org/x/sync/errgroup"
 
+	"yardlight/server/internal/activity"
 	"yardlight/server/internal/api"
 	"yardlight/server/internal/auth"
 	"yardlight/server/internal/circle"
 	"yardlight/server/internal/database"
+	"yardlight/server/internal/dog"
 	"yardlight/server/internal/household"
 	"yardlight/server/internal/mail"
 	"yardlight/server/internal/message"
 	"yardlight/server/internal/notification"
+	"yardlight/server/internal/outing"
 	"yardlight/server/internal/plan"
 	"yardlight/server/internal/ratelimit"
 	"yardlight/server/internal/realtime"
+	"yardlight/server/internal/snapshot"
 	"yardlight/server/internal/syncversion"
 	"yardlight/server/internal/user"
+	"yardlight/server/internal/waitqueue"
 )
 
 // shutdownTimeout exceeds the HTTP read timeout, which ends a connection that never sends a request.
@@ -74,13 +79,16 @@ func New(ctx context.Context, options Options) (*App, error) {
 		JWTSecret:     []byte(options.JWTSecret),
 	}
 	messages := &message.Service{DB: db, Versions: versions, Notifications: notifications}
-	circles := &circle.Service{DB: db, Versions: versions, PublicURL: options.PublicURL}
+	waitQueue := &waitqueue.Service{DB: db, Versions: versions, Notifications: notifications}
+	outings := &outing.Service{DB: db, Versions: versions, Notifications: notifications, WaitQueue: waitQueue}
+	circles := &circle.Service{DB: db, Versions: versions, WaitQueue: waitQueue, PublicURL: options.PublicURL}
 	households := &household.Service{
 		DB:            db,
 		Versions:      versions,
 		Circles:       circles,
 		Messages:      messages,
 		Notifications: notifications,
+		WaitQueue:     waitQueue,
 		PublicURL:     options.PublicURL,
 	}
 	dependencies := api.Dependencies{
@@ -94,9 +102,14 @@ func New(ctx context.Context, options Options) (*App, error) {
 		Users:         &user.Service{DB: db, Versions: versions, Auth: authService, Households: households, Messages: messages},
 		Households:    households,
 		Circles:       circles,
+		Dogs:          &dog.Service{DB: db, Versions: versions, Outings: outings, WaitQueue: waitQueue},
+		Outings:       outings,
+		WaitQueue:     waitQueue,
+		Activity:      &activity.Service{DB: db},
 		Plans:         &plan.Service{DB: db, Versions: versions, Notifications: notifications},
 		Messages:      messages,
 		Notifications: notifications,
+		Snapshots:     &snapshot.Service{DB: db, Households: households, Circles: circles},
 	}
 	return &App{Dependencies: dependencies, HTTP: api.NewServer(dependencies, options.TrustedProxies)}, nil
 }

@@ -23,6 +23,9 @@ type job struct {
 
 func (a *App) listJobs() []job {
 	return []job{
+		{name: "auto-return", interval: time.Second, run: a.Outings.AutoReturnOverdue},
+		{name: "send-still-out-prompts", interval: time.Second, run: a.Outings.SendStillOutPrompts},
+		{name: "advance-wait-queue", interval: time.Second, run: a.WaitQueue.ProcessDeadlines},
 		{name: "send-plan-reminders", interval: 5 * time.Second, run: a.Plans.SendReminders},
 		{name: "delete-expired", interval: 10 * time.Minute, run: a.deleteExpired},
 		// Last, so that RunJobs sends what the other jobs have stored.

@@ -42,6 +42,15 @@ func RequireOwnDog(tx *database.Tx, householdID, dogID string) (model.Dog, error
 	return RequireRow[model.Dog](tx.Where("id = ? AND household_id = ?", dogID, householdID), problem.Forbidden)
 }
 
+// RequireCallerDog is RequireOwnDog for the caller's household.
+func RequireCallerDog(tx *database.Tx, caller Caller, dogID string) (model.Dog, error) {
+	household, err := RequireHousehold(tx, caller)
+	if err != nil {
+		return model.Dog{}, err
+	}
+	return RequireOwnDog(tx, household.ID, dogID)
+}
+
 // RequireActiveDog is RequireOwnDog, and also refuses an archived dog.
 func RequireActiveDog(tx *database.Tx, householdID, dogID string) (model.Dog, error) {
 	dog, err := RequireOwnDog(tx, householdID, dogID)

@@ -15,12 +15,14 @@ import (
 	"yardlight/server/internal/model"
 	"yardlight/server/internal/problem"
 	"yardlight/server/internal/syncversion"
+	"yardlight/server/internal/waitqueue"
 )
 
 // Service implements the circle operations.
 type Service struct {
 	DB        *database.DB
 	Versions  *syncversion.Replacer
+	WaitQueue *waitqueue.Service
 	PublicURL string
 }
 

@@ -97,6 +97,9 @@ func (s *Service) addMember(tx *database.Tx, circleID, householdID string) error
 	if err := tx.Create(&model.CircleMember{CircleID: circleID, HouseholdID: householdID, JoinedAt: tx.Now}).Error; err != nil {
 		return fmt.Errorf("add household %s to circle %s: %w", householdID, circleID, err)
 	}
+	if err := s.WaitQueue.Advance(tx, householdID); err != nil {
+		return err
+	}
 	return s.Versions.ReplaceForNeighborhood(tx, householdID, syncversion.AllSections...)
 }
 
@@ -113,16 +116,22 @@ func (s *Service) deleteMember(tx *database.Tx, circle model.Circle, householdID
 		return fmt.Errorf("prune trigger links of household %s: %w", householdID, err)
 	}
 	remainingIDs, err := listHouseholdIDs(tx, circle.ID)
-	switch {
-	case err != nil:
+	if err != nil {
 		return err
-	case len(remainingIDs) == 0:
+	}
+	if len(remainingIDs) == 0 {
 		return tx.Delete(&circle).Error
-	case circle.OrganizerHouseholdID == householdID:
-		return tx.Model(&circle).Update("organizer_household_id", remainingIDs[0]).Error
-	default:
+	}
+	// The departure can split the queue in two. Any remaining household is a neighbor of all the others.
+	for _, affectedID := range []string{householdID, remainingIDs[0]} {
+		if err := s.WaitQueue.Advance(tx, affectedID); err != nil {
+			return err
+		}
+	}
+	if circle.OrganizerHouseholdID != householdID {
 		return nil
 	}
+	return tx.Model(&circle).Update("organizer_household_id", remainingIDs[0]).Error
 }
 
 // pruneTriggerLinks deletes the links, in both directions, between the dogs of householdID and

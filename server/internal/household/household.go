@@ -22,6 +22,7 @@ import (
 	"yardlight/server/internal/ratelimit"
 	"yardlight/server/internal/syncversion"
 	"yardlight/server/internal/timezone"
+	"yardlight/server/internal/waitqueue"
 )
 
 // Service implements the household operations.
@@ -31,6 +32,7 @@ type Service struct {
 	Circles       *circle.Service
 	Messages      *message.Service
 	Notifications *notification.Service
+	WaitQueue     *waitqueue.Service
 	PublicURL     string
 }
 

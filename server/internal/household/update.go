@@ -46,6 +46,9 @@ func (s *Service) Update(
 		if err := tx.Select("name", "time_zone", "home_lat", "home_lng").Updates(household).Error; err != nil {
 			return err
 		}
+		if err := s.WaitQueue.Advance(tx, householdID); err != nil {
+			return err
+		}
 		return s.propagateUpdate(tx, previous, *household)
 	})
 }

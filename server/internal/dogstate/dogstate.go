@@ -1,0 +1,55 @@
+// Package dogstate holds the queries on dogs' current states and open outings that outings, the
+// wait queue and the snapshot share.
+package dogstate
+
+import (
+	"fmt"
+
+	"yardlight/server/internal/conflict"
+	"yardlight/server/internal/database"
+	"yardlight/server/internal/dto"
+	"yardlight/server/internal/problem"
+)
+
+const selectOwnStates = `
+	SELECT dogs.id AS dog_id, state, state_changed_at, expected_return_at, state_changed_by,
+		outings.id AS outing_id, auto_return_at, auto_return_min
+	FROM dogs LEFT JOIN outings ON outings.id = latest_outing_id AND ended_at IS NULL`
+
+// Load returns the state of dogID for its own household.
+func Load(tx *database.Tx, dogID string) (dto.DogState, error) {
+	var state dto.DogState
+	if err := tx.Raw(selectOwnStates+" WHERE dogs.id = ?", dogID).Scan(&state).Error; err != nil {
+		return state, fmt.Errorf("load state of dog %s: %w", dogID, err)
+	}
+	return state, nil
+}
+
+// NewConflictError returns the StateConflict Problem with the current state of dogID.
+func NewConflictError(tx *database.Tx, dogID string) error {
+	state, err := Load(tx, dogID)
+	if err != nil {
+		return err
+	}
+	stateConflict := problem.New(problem.StateConflict)
+	stateConflict.DogState = &state
+	return stateConflict
+}
+
+// List returns, by dog id, the states of householdID's dogs and of its neighbors' dogs that are out.
+func List(tx *database.Tx, householdID string) (map[string]dto.DogState, error) {
+	var states []dto.DogState
+	err := tx.Raw(selectOwnStates+` WHERE dogs.household_id = ?
+		UNION ALL
+		SELECT id, state, state_changed_at, expected_return_at, NULL, NULL, NULL, NULL
+		FROM dogs WHERE state = ? AND `+conflict.NeighborCondition,
+		householdID, dto.StateOut, householdID).Scan(&states).Error
+	if err != nil {
+		return nil, fmt.Errorf("list dog states for household %s: %w", householdID, err)
+	}
+	statesByDogID := make(map[string]dto.DogState, len(states))
+	for _, state := range states {
+		statesByDogID[state.DogID] = state
+	}
+	return statesByDogID, nil
+}
