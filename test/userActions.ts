@@ -1,0 +1,16 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { advanceClock } from './createTestRuntime';
+
+/** Presses the last match, which is the topmost, and waits for the requests that it starts. */
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  const controls = screen.getAllByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(controls[controls.length - 1]);
+    await advanceClock();
+  });
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await act(() => advanceClock());
+}
