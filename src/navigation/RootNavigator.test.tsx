@@ -62,7 +62,6 @@ describe('first snapshot', () => {
     const app = await renderApp({ responses: FAILING_SYNC });
 
     await pressControl('Sign out');
-    await pressControl('Sign out');
 
     expect(app.getRouteName()).toBe('SignIn');
   });
@@ -73,6 +72,15 @@ describe('onboarding', () => {
     await renderApp({ snapshot: createNewUserSnapshot() });
 
     expect(screen.getByLabelText('Step 1 of 3')).toBeOnTheScreen();
+  });
+
+  test('signs out after a confirmation', async () => {
+    const app = await renderApp({ snapshot: createNewUserSnapshot() });
+    await pressControl('Sign out');
+
+    await pressControl('Sign out');
+
+    expect(app.getRouteName()).toBe('SignIn');
   });
 
   test('resumes step 3 after a restart', async () => {

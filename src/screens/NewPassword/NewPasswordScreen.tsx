@@ -5,7 +5,6 @@ import { Button } from '../../components/Button/Button';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenIntro } from '../../components/ScreenIntro/ScreenIntro';
-import { SignOutButton } from '../../components/SignOutButton/SignOutButton';
 import { TextField } from '../../components/TextField/TextField';
 import { showToast } from '../../components/Toast/showToast';
 import { NEW_PASSWORD_FIELD_PROPS } from '../../constants/credentialFields';
@@ -13,6 +12,7 @@ import { useWrite } from '../../hooks/useWrite';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPasswordPrompt } from '../../redux/selectors/session';
 import { passwordPromptDismissed } from '../../redux/slices/sessionSlice';
+import { SignOutButton } from '../Settings/components/SignOutButton';
 import { styles } from './NewPasswordScreen.styles';
 
 const RESET_MESSAGE = 'You’re signed in. A new password signs your other phones out.';

@@ -6,9 +6,9 @@ import { IconButton } from '../../../components/IconButton/IconButton';
 import { OfflineBanner } from '../../../components/OfflineBanner/OfflineBanner';
 import { Screen } from '../../../components/Screen/Screen';
 import { ScreenIntro } from '../../../components/ScreenIntro/ScreenIntro';
-import { SignOutButton } from '../../../components/SignOutButton/SignOutButton';
 import { MIN_TOUCH_TARGET } from '../../../constants/layout';
 import type { OnboardingStep } from '../../../redux/selectors/onboarding';
+import { SignOutIconButton } from './SignOutIconButton';
 import { StepIndicator } from './StepIndicator';
 
 interface StepLayoutProps {
@@ -44,7 +44,7 @@ export function StepLayout({ step, title, message, onBack, footer, children }: S
         {onBack && <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={onBack} />}
       </View>
       <StepIndicator step={step} />
-      <SignOutButton isIconOnly />
+      <SignOutIconButton />
     </View>
   );
   return (
