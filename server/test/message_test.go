@@ -12,7 +12,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"yardlight/server/internal/app"
 	"yardlight/server/internal/database"
 	"yardlight/server/internal/dto"
 	"yardlight/server/internal/message"
@@ -27,8 +26,8 @@ type threadFixture struct {
 	organizer, sender, recipient *testserver.Household
 }
 
-func newThreadFixture(t *testing.T, overrides ...func(*app.Options)) threadFixture {
-	server := testserver.New(t, overrides...)
+func newThreadFixture(t *testing.T) threadFixture {
+	server := testserver.New(t)
 	organizer, sender, recipient := server.CreateHousehold(0), server.CreateHousehold(50), server.CreateHousehold(150)
 	return threadFixture{server, organizer.CreateCircle(sender, recipient), organizer, sender, recipient}
 }
@@ -199,7 +198,7 @@ func TestLatestMessagesAre50OfEachCircle(t *testing.T) {
 	f := newThreadFixture(t)
 	otherCircleMessage := f.recipient.Admin.CreateMessage(f.recipient.CreateCircle(), "Hello")
 
-	expected := append(f.postMixedMessages(51)[:50], otherCircleMessage)
+	messages := f.postMixedMessages(51)
 
-	assert.ElementsMatch(t, expected, f.readLatestMessages(f.recipient.Admin))
+	assert.ElementsMatch(t, append(messages[:50], otherCircleMessage), f.readLatestMessages(f.recipient.Admin))
 }
