@@ -15,3 +15,23 @@ export function getDayOfWeekIndex(date: string): number {
 export function isWeekday(date: string): boolean {
   return getDayOfWeekIndex(date) < 5;
 }
+
+/** Returns Monday through Sunday of the week of date. */
+export function listWeekDates(date: string): string[] {
+  return Array.from({ length: 7 }, (_, index) => addDays(date, index - getDayOfWeekIndex(date)));
+}
+
+/** Returns the first date of the month that is monthOffset months from date. */
+export function getMonthStart(date: string, monthOffset = 0): string {
+  return dayjs(date).startOf('month').add(monthOffset, 'month').format(DATE_FORMAT);
+}
+
+/** "Friday, January 8" */
+export function formatLongDate(date: string): string {
+  return dayjs(date).format('dddd, MMMM D');
+}
+
+/** "Fri, Jan 8" */
+export function formatShortDate(date: string): string {
+  return dayjs(date).format('ddd, MMM D');
+}

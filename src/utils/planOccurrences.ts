@@ -1,7 +1,8 @@
 import type { Plan } from '../types/api';
 import { addDays, isWeekday } from './calendarDate';
 import { DAY_MS, MINUTE_MS } from './duration';
-import { parseTimeOfDay } from './timeOfDay';
+import { compareStarts } from './intervals';
+import { formatTimeOfDay, MINUTES_PER_DAY, parseTimeOfDay } from './timeOfDay';
 import {
   convertInstantToWallClock,
   convertWallClockToInstant,
@@ -23,11 +24,32 @@ export interface Occurrence<TimedPlan = PlanTiming> extends Interval {
 interface CalendarDay extends Interval {
   date: string;
   isWeekday: boolean;
+  /** The first wall-clock minute with a new UTC offset, or MINUTES_PER_DAY without one. */
+  clockChangeMinute: number;
 }
 
 /** Intervals that only touch do not intersect. */
 export function hasIntersection(first: Interval, second: Interval): boolean {
   return first.startMs < second.endMs && second.startMs < first.endMs;
+}
+
+/** Intl calls are slow, so a binary search for each day replaces a conversion for each plan. */
+function findClockChangeMinute(date: string, day: Interval, timeZone: string): number {
+  if (day.endMs - day.startMs === DAY_MS) {
+    return MINUTES_PER_DAY;
+  }
+  let low = 0;
+  let high = MINUTES_PER_DAY;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const instantMs = convertWallClockToInstant({ date, time: formatTimeOfDay(middle) }, timeZone);
+    if (instantMs === day.startMs + middle * MINUTE_MS) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
 }
 
 /** Includes the day before range, whose occurrences can cross midnight into it. */
@@ -36,7 +58,9 @@ function listCalendarDays(range: Interval, timeZone: string): CalendarDay[] {
   const lastDate = convertInstantToWallClock(range.endMs - 1, timeZone).date;
   const days: CalendarDay[] = [];
   for (let date = firstDate; date <= lastDate; date = addDays(date, 1)) {
-    days.push({ date, isWeekday: isWeekday(date), ...getDayInterval(date, timeZone) });
+    const interval = getDayInterval(date, timeZone);
+    const clockChangeMinute = findClockChangeMinute(date, interval, timeZone);
+    days.push({ date, isWeekday: isWeekday(date), clockChangeMinute, ...interval });
   }
   return days;
 }
@@ -53,10 +77,9 @@ function isPlannedOn(plan: PlanTiming, day: CalendarDay): boolean {
 }
 
 function getStartMs(plan: PlanTiming, day: CalendarDay): number {
-  // Intl calls dominate the cost, and only a day with a clock change needs them for each plan.
-  return day.endMs - day.startMs === DAY_MS
-    ? day.startMs + parseTimeOfDay(plan.startTime) * MINUTE_MS
-    : convertWallClockToInstant({ date: day.date, time: plan.startTime }, plan.timeZone);
+  const minute = parseTimeOfDay(plan.startTime);
+  const midnightMs = minute < day.clockChangeMinute ? day.startMs : day.endMs - DAY_MS;
+  return midnightMs + minute * MINUTE_MS;
 }
 
 /** Returns every occurrence that intersects range, unclipped and sorted by startMs. */
@@ -76,7 +99,5 @@ export function expandOccurrences<TimedPlan extends PlanTiming>(
       }
     }
   }
-  return occurrences
-    .filter(occurrence => hasIntersection(occurrence, range))
-    .sort((first, second) => first.startMs - second.startMs);
+  return occurrences.filter(occurrence => hasIntersection(occurrence, range)).sort(compareStarts);
 }

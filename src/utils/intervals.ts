@@ -1,0 +1,40 @@
+import type { Interval } from './timeZone';
+
+/** The two intervals must intersect. */
+export function getIntersection(first: Interval, second: Interval): Interval {
+  return {
+    startMs: Math.max(first.startMs, second.startMs),
+    endMs: Math.min(first.endMs, second.endMs),
+  };
+}
+
+/** Extends both ends by paddingMs. */
+export function padInterval({ startMs, endMs }: Interval, paddingMs: number): Interval {
+  return { startMs: startMs - paddingMs, endMs: endMs + paddingMs };
+}
+
+export function compareStarts(first: Interval, second: Interval): number {
+  return first.startMs - second.startMs;
+}
+
+/** Returns the union of intervals as disjoint intervals, sorted by startMs. */
+export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
+  const merged: Interval[] = [];
+  for (const { startMs, endMs } of [...intervals].sort(compareStarts)) {
+    const last = merged.at(-1);
+    if (last && startMs <= last.endMs) {
+      last.endMs = Math.max(last.endMs, endMs);
+    } else {
+      merged.push({ startMs, endMs });
+    }
+  }
+  return merged;
+}
+
+/** Returns consecutive intervals of at most maxDurationMs that cover interval. */
+export function splitInterval({ startMs, endMs }: Interval, maxDurationMs: number): Interval[] {
+  return Array.from({ length: Math.ceil((endMs - startMs) / maxDurationMs) }, (_, index) => ({
+    startMs: startMs + index * maxDurationMs,
+    endMs: Math.min(endMs, startMs + (index + 1) * maxDurationMs),
+  }));
+}
