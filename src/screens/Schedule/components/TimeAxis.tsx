@@ -1,0 +1,99 @@
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../components/Text/Text';
+import type { ThemeColors } from '../../../constants/colors';
+import { RADIUS } from '../../../constants/layout';
+import { useNow } from '../../../hooks/useNow';
+import { useStyles } from '../../../hooks/useTheme';
+import { MINUTE_MS, SECOND_MS } from '../../../utils/duration';
+import type { Interval } from '../../../utils/timeZone';
+import { getVerticalOffset, GUTTER_WIDTH, MAX_TIMELINE_FONT_SCALE } from '../timelineScale';
+import { useTimelineFormat } from '../useTimelineFormat';
+
+const TICK_INTERVAL_MS = 30 * MINUTE_MS;
+/** The label of the current time covers a tick label that is closer than this. */
+const LABEL_CLEARANCE_MS = 6 * MINUTE_MS;
+const LINE_HEIGHT = 22;
+
+interface AxisLineProps {
+  offset: number;
+  label: string;
+  isNow?: boolean;
+}
+
+const AxisLine = memo(({ offset, label, isNow = false }: AxisLineProps) => {
+  const styles = useStyles(createStyles);
+  return (
+    <View aria-hidden={!isNow} style={[styles.line, { top: offset - LINE_HEIGHT / 2 }]}>
+      <View style={[styles.label, isNow && styles.nowLabel]}>
+        <Text
+          variant="tabLabel"
+          color={isNow ? 'onError' : 'textMuted'}
+          maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={!isNow && styles.tickText}
+        >
+          {label}
+        </Text>
+      </View>
+      <View style={isNow ? styles.nowRule : styles.rule} />
+    </View>
+  );
+});
+
+/** Ticks are evenly spaced instants, so the labels skip or repeat an hour at a clock change. */
+export const TimeAxis = memo(({ day }: { day: Interval }) => {
+  const nowMs = useNow(15 * SECOND_MS);
+  const { formatTime } = useTimelineFormat();
+  const isToday = day.startMs <= nowMs && nowMs < day.endMs;
+  const ticks = useMemo(
+    () =>
+      Array.from({ length: (day.endMs - day.startMs) / TICK_INTERVAL_MS + 1 }, (_, index) => {
+        const instantMs = day.startMs + index * TICK_INTERVAL_MS;
+        return { instantMs, label: formatTime(instantMs) };
+      }),
+    [day.startMs, day.endMs, formatTime],
+  );
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      {ticks.map(({ instantMs, label }) => (
+        <AxisLine
+          key={instantMs}
+          offset={getVerticalOffset(instantMs, day)}
+          label={isToday && Math.abs(instantMs - nowMs) < LABEL_CLEARANCE_MS ? '' : label}
+        />
+      ))}
+      {isToday && (
+        <AxisLine offset={getVerticalOffset(nowMs, day)} label={formatTime(nowMs)} isNow />
+      )}
+    </View>
+  );
+});
+
+const createStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    line: {
+      position: 'absolute',
+      left: 0,
+      right: 8,
+      height: LINE_HEIGHT,
+      flexDirection: 'row',
+      alignItems: 'center',
+    },
+    label: {
+      width: GUTTER_WIDTH - 2,
+      height: LINE_HEIGHT,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+    nowLabel: {
+      width: GUTTER_WIDTH - 4,
+      marginLeft: 2,
+      borderRadius: RADIUS.pill,
+      backgroundColor: colors.error,
+    },
+    tickText: { fontWeight: '500' },
+    rule: { flex: 1, height: 1, backgroundColor: colors.border },
+    nowRule: { flex: 1, height: 2, backgroundColor: colors.error },
+  });

@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import { usePlatform } from '../../hooks/usePlatform';
+import { useAppSelector } from '../../redux/hooks';
+import { selectHouseholdTimeZone } from '../../redux/selectors/planDetails';
+import { formatTimeRange } from '../../utils/planText';
+import { formatWallClockTime } from '../../utils/timeFormat';
+import { convertInstantToWallClock, type Interval } from '../../utils/timeZone';
+
+/** Returns formatters for the household's time zone and the phone's 12 or 24 hour setting. */
+export function useTimelineFormat() {
+  const timeZone = useAppSelector(selectHouseholdTimeZone);
+  const uses24HourClock = usePlatform().locale.uses24HourClock();
+  return useMemo(() => {
+    const getTime = (instantMs: number) => convertInstantToWallClock(instantMs, timeZone).time;
+    return {
+      formatTime: (instantMs: number) => formatWallClockTime(getTime(instantMs), uses24HourClock),
+      formatInterval: ({ startMs, endMs }: Interval) =>
+        formatTimeRange(getTime(startMs), getTime(endMs), uses24HourClock),
+    };
+  }, [timeZone, uses24HourClock]);
+}
