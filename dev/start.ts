@@ -17,7 +17,7 @@ const { result } = concurrently(
   [
     {
       name: 'server',
-      command: `go -C server run ./dev -listen ${host}:${PORTS.server} -time-zone ${timeZone} {@}`,
+      command: `go -C server run ./dev -listen ${host}:${PORTS.server} -database dev.db -time-zone ${timeZone} {@}`,
     },
     {
       name: 'metro',

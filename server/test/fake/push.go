@@ -2,18 +2,23 @@ package fake
 
 import (
 	"context"
-	"slices"
 	"sync"
 
 	"yardlight/server/internal/dto"
 	"yardlight/server/internal/notification"
 )
 
+// Push is one recorded send.
+type Push struct {
+	Token   string          `json:"token"`
+	Payload dto.PushPayload `json:"payload"`
+}
+
 // PushSender records payloads instead of sending them. The zero value is ready to use.
 type PushSender struct {
-	mutex           sync.Mutex
-	payloadsByToken map[string][]dto.PushPayload
-	queuedErrors    []error
+	mutex        sync.Mutex
+	pushes       []Push
+	queuedErrors []error
 }
 
 // Send implements notification.PushSender.
@@ -25,10 +30,7 @@ func (s *PushSender) Send(_ context.Context, token notification.DeviceToken, pay
 		s.queuedErrors = s.queuedErrors[1:]
 		return 0, err
 	}
-	if s.payloadsByToken == nil {
-		s.payloadsByToken = map[string][]dto.PushPayload{}
-	}
-	s.payloadsByToken[token.Value] = append(s.payloadsByToken[token.Value], payload)
+	s.pushes = append(s.pushes, Push{Token: token.Value, Payload: payload})
 	return notification.Accepted, nil
 }
 
@@ -39,9 +41,20 @@ func (s *PushSender) QueueErrors(errs ...error) {
 	s.queuedErrors = append(s.queuedErrors, errs...)
 }
 
-// ListPayloads returns the payloads sent to deviceToken, oldest first.
-func (s *PushSender) ListPayloads(deviceToken string) []dto.PushPayload {
+// ListPushes returns every recorded send, oldest first.
+func (s *PushSender) ListPushes() []Push {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	return slices.Clone(s.payloadsByToken[deviceToken])
+	return append([]Push{}, s.pushes...)
+}
+
+// ListPayloads returns the payloads sent to deviceToken, oldest first.
+func (s *PushSender) ListPayloads(deviceToken string) []dto.PushPayload {
+	var payloads []dto.PushPayload
+	for _, push := range s.ListPushes() {
+		if push.Token == deviceToken {
+			payloads = append(payloads, push.Payload)
+		}
+	}
+	return payloads
 }
