@@ -1,3 +1,4 @@
+import type { NotificationPermission } from '../../src/platform/notificationTypes';
 import type { Unsubscribe } from '../../src/platform/types';
 
 /** The system settings of one simulated phone. The preview page and the tests change them. */
@@ -5,12 +6,22 @@ export interface DeviceSettings {
   airplaneMode: boolean;
   uses24HourClock: boolean;
   location: 'precise' | 'approximate' | 'denied' | 'timedOut';
+  notifications: NotificationPermission;
+  /** Sends every notification straight to the tray. */
+  doNotDisturb: boolean;
+  isTrayOpen: boolean;
 }
+
+// Tests and screenshots open a phone without the preview page, and a banner would cover the app.
+const isStandalonePhone = window.parent === window && window.location.pathname === '/device.html';
 
 const DEFAULT_SETTINGS: DeviceSettings = {
   airplaneMode: false,
   uses24HourClock: true,
   location: 'precise',
+  notifications: 'granted',
+  doNotDisturb: isStandalonePhone,
+  isTrayOpen: false,
 };
 
 function getStorageKey(deviceId: string): string {

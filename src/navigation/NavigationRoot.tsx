@@ -1,10 +1,19 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useForegroundReporting } from '../hooks/useForegroundReporting';
 import { useTheme } from '../hooks/useTheme';
 import { RootNavigator } from './RootNavigator';
+import type { RootStackParamList } from './types';
+import { useNotificationRouting } from './useNotificationRouting';
 
 export function NavigationRoot() {
+  const navigation = useNavigationContainerRef<RootStackParamList>();
+  useNotificationRouting(navigation);
   useForegroundReporting();
   const { colors, isDark } = useTheme();
   const theme = useMemo(
@@ -16,7 +25,7 @@ export function NavigationRoot() {
     [colors, isDark],
   );
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer ref={navigation} theme={theme}>
       <RootNavigator />
     </NavigationContainer>
   );

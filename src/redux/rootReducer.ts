@@ -20,13 +20,14 @@ const combinedReducer = combineSlices(
 export type RootState = ReturnType<typeof combinedReducer>;
 
 /** Returns what survives a change of user. Every slice that is left out starts again. */
-function getDeviceState({ connection, preferences }: RootState): Partial<RootState> {
+function getDeviceState({ connection, notifications, preferences }: RootState): Partial<RootState> {
   return {
     connection: {
       ...connection,
       status: getStaleStatus(connection.hasNetwork),
       lastSyncedAt: null,
     },
+    notifications: { permission: notifications.permission, pressedNotification: null },
     preferences: { ...preferencesSlice.getInitialState(), device: preferences.device },
   };
 }

@@ -9,6 +9,7 @@ import {
 import type { Services } from '../runtime/createServices';
 import { addConnectionListeners } from './listeners/connectionListeners';
 import { addCrashReporterListeners } from './listeners/crashReporterListeners';
+import { addDeviceRegistrationListeners } from './listeners/deviceRegistrationListeners';
 import { addNotificationListeners } from './listeners/notificationListeners';
 import { addTimeZoneListeners } from './listeners/timeZoneListeners';
 import { rootReducer, type RootState } from './rootReducer';
@@ -30,6 +31,7 @@ export function createStore(services: Services) {
   });
   addConnectionListeners(listeners.startListening);
   addCrashReporterListeners(listeners.startListening);
+  addDeviceRegistrationListeners(listeners.startListening);
   addNotificationListeners(listeners.startListening);
   addTimeZoneListeners(listeners.startListening);
 

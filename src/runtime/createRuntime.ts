@@ -2,6 +2,7 @@ import type { AppPlatform } from '../platform/types';
 import { networkChanged } from '../redux/slices/connectionSlice';
 import { createStore, type AppStore } from '../redux/store';
 import { stateRestored } from '../redux/storedState';
+import { handleNotificationPress, receivePush } from '../redux/thunks/notifications';
 import type { Api } from '../services/api';
 import type { SocketClient } from '../services/socketClient';
 import { createServices, type Services, type Transport } from './createServices';
@@ -23,7 +24,7 @@ export function createRuntime(platform: AppPlatform, transport: Transport = {}):
     getState: () => store.getState(),
     dispatch: action => store.dispatch(action),
   });
-  const { api, socket, persistence, synchronizer, queueSender } = services;
+  const { api, socket, persistence, synchronizer, queueSender, pushGateway } = services;
   const { store, clearListeners } = createStore(services);
 
   const unsubscribePersistence = store.subscribe(persistence.flush);
@@ -33,11 +34,19 @@ export function createRuntime(platform: AppPlatform, transport: Transport = {}):
   const ready = persistence.readState().then(storedState => {
     store.dispatch(stateRestored(storedState));
   });
+  const unsubscribePushes = pushGateway.onMessage(payload => store.dispatch(receivePush(payload)));
+  const unsubscribePresses = platform.notifications.onPress(press =>
+    ready
+      .then(() => store.dispatch(handleNotificationPress(press)))
+      .catch(platform.crashReporter.reportError),
+  );
 
   function dispose() {
     clearListeners();
     unsubscribePersistence();
     unsubscribeConnectivity();
+    unsubscribePushes();
+    unsubscribePresses();
     socket.disconnect();
     synchronizer.dispose();
     queueSender.dispose();

@@ -1,4 +1,9 @@
 import type { AxiosAdapter } from 'axios';
+import {
+  createNotificationReconciler,
+  type NotificationReconciler,
+} from '../notifications/reconciler';
+import type { PushGateway } from '../platform/notificationTypes';
 import type { AppPlatform } from '../platform/types';
 import { selectIsSignedIn } from '../redux/selectors/session';
 import { clockSampled } from '../redux/slices/connectionSlice';
@@ -28,6 +33,8 @@ export interface Services {
   persistence: Persistence;
   synchronizer: Synchronizer;
   queueSender: QueueSender;
+  pushGateway: PushGateway;
+  notificationReconciler: NotificationReconciler;
 }
 
 export function createServices(
@@ -67,5 +74,15 @@ export function createServices(
   const persistence = createPersistence(platform, store);
   const queueSender = createQueueSender(api, store, persistence);
 
-  return { platform, api, socket, tokenCache, persistence, synchronizer, queueSender };
+  return {
+    platform,
+    api,
+    socket,
+    tokenCache,
+    persistence,
+    synchronizer,
+    queueSender,
+    pushGateway: platform.createPushGateway(socket),
+    notificationReconciler: createNotificationReconciler(platform, store),
+  };
 }

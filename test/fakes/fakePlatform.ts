@@ -1,9 +1,11 @@
+import { createSocketPushGateway } from '../../src/notifications/socketPushGateway';
 import type {
   AppPlatform,
   Connectivity,
   KeyValueStorage,
   TokenStore,
 } from '../../src/platform/types';
+import { createFakeNotifications } from './fakeNotifications';
 
 export function createMemoryStorage(initialItems: Record<string, string> = {}) {
   const items = new Map(Object.entries(initialItems));
@@ -52,7 +54,7 @@ export function createFakeConnectivity(): Connectivity & {
 
 /** Returns an in-memory platform. It imports neither Jest nor React Native. */
 export function createFakePlatform(overrides: Partial<AppPlatform> = {}): AppPlatform {
-  return {
+  const platform: AppPlatform = {
     apiUrl: 'https://yardlight.test',
     os: 'ios',
     tokenStore: createMemoryTokenStore(),
@@ -68,14 +70,11 @@ export function createFakePlatform(overrides: Partial<AppPlatform> = {}): AppPla
       subscribe: () => () => {},
       openAppSettings: async () => {},
     },
-    notifications: { getPermission: async () => 'granted' },
-    createPushGateway: channel => ({
-      register: async () => 'device-token',
-      onMessage: listener => channel.onPush(listener),
-      requestPermission: async () => 'granted',
-    }),
+    notifications: createFakeNotifications(),
+    createPushGateway: channel => createSocketPushGateway(channel, platform),
     MapView: () => null,
     TimePicker: () => null,
     ...overrides,
   };
+  return platform;
 }

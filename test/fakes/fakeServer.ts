@@ -109,7 +109,9 @@ export function createFakeServer(initialSnapshot: SnapshotSections) {
     sockets,
     /** Returns the requests for route that reached the server, oldest first. */
     getRequests: (route: string) => requests.filter(request => request.route === route),
-    getWrites: () => requests.filter(request => !request.route.startsWith('GET ')),
+    /** Leaves out the device registration, which every launch sends. */
+    getWrites: () =>
+      requests.filter(({ route }) => !route.startsWith('GET ') && !route.endsWith(' /devices')),
     getLatestSocket: () => sockets[sockets.length - 1],
     setResponse(route: string, responder: Responder) {
       responders.set(route, responder);

@@ -24,6 +24,7 @@ interface PreviewOptions {
   apiUrl: string;
   os: AppPlatform['os'];
   initialUrl: string | null;
+  notifications: AppPlatform['notifications'];
 }
 
 function createLocalStorage(prefix: string): KeyValueStorage {
@@ -39,6 +40,7 @@ export function createPreviewPlatform({
   apiUrl,
   os,
   initialUrl,
+  notifications,
 }: PreviewOptions): AppPlatform {
   const keychain = createLocalStorage(`${deviceId}/keychain/`);
   const connectivity = createFakeConnectivity();
@@ -51,6 +53,7 @@ export function createPreviewPlatform({
     apiUrl,
     os,
     connectivity,
+    notifications,
     storage: createLocalStorage(`${deviceId}/storage/`),
     tokenStore: {
       getToken: () => keychain.getItem('token'),

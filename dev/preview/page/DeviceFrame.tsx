@@ -1,18 +1,16 @@
-import { useEffect, useState } from 'react';
-import {
-  readDeviceSettings,
-  subscribeToDeviceSettings,
-  updateDeviceSettings,
-  type DeviceSettings,
-} from '../deviceSettings';
+import { useState } from 'react';
+import type { DeviceSettings } from '../deviceSettings';
+import { useDeviceSettings } from '../useDeviceSettings';
+
+const SWITCHES = [
+  { name: 'airplaneMode', label: 'Airplane mode' },
+  { name: 'uses24HourClock', label: '24-hour clock' },
+  { name: 'doNotDisturb', label: 'Do not disturb' },
+] as const;
 
 export function DeviceFrame({ deviceId }: { deviceId: string }) {
-  const [settings, setSettings] = useState(() => readDeviceSettings(deviceId));
+  const [settings, changeSettings] = useDeviceSettings(deviceId);
   const [launchCount, setLaunchCount] = useState(1);
-  const changeSettings = (changes: Partial<DeviceSettings>) =>
-    updateDeviceSettings(deviceId, changes);
-
-  useEffect(() => subscribeToDeviceSettings(deviceId, setSettings), [deviceId]);
 
   return (
     <section className="device" aria-label={`Phone ${deviceId}`}>
@@ -22,23 +20,16 @@ export function DeviceFrame({ deviceId }: { deviceId: string }) {
         src={`device.html?device=${deviceId}`}
       />
       <div className="controls">
-        <label>
-          <input
-            type="checkbox"
-            checked={settings.airplaneMode}
-            onChange={event => changeSettings({ airplaneMode: event.target.checked })}
-          />
-          Airplane mode
-        </label>
-        <label>
-          <input
-            type="checkbox"
-            checked={settings.uses24HourClock}
-            onChange={event => changeSettings({ uses24HourClock: event.target.checked })}
-          />
-          24-hour clock
-        </label>
-        <button onClick={() => setLaunchCount(launchCount + 1)}>Restart app</button>
+        {SWITCHES.map(({ name, label }) => (
+          <label key={name}>
+            <input
+              type="checkbox"
+              checked={settings[name]}
+              onChange={event => changeSettings({ [name]: event.target.checked })}
+            />
+            {label}
+          </label>
+        ))}
         <label>
           Location
           <select
@@ -53,6 +44,25 @@ export function DeviceFrame({ deviceId }: { deviceId: string }) {
             <option value="timedOut">times out</option>
           </select>
         </label>
+        <label>
+          Notifications
+          <select
+            value={settings.notifications}
+            onChange={event =>
+              changeSettings({
+                notifications: event.target.value as DeviceSettings['notifications'],
+              })
+            }
+          >
+            <option value="granted">allowed</option>
+            <option value="denied">denied</option>
+            <option value="undetermined">not asked</option>
+          </select>
+        </label>
+        <button onClick={() => changeSettings({ isTrayOpen: !settings.isTrayOpen })}>
+          {settings.isTrayOpen ? 'Close' : 'Open'} notification tray
+        </button>
+        <button onClick={() => setLaunchCount(launchCount + 1)}>Restart app</button>
       </div>
     </section>
   );

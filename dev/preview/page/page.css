@@ -21,7 +21,7 @@ main {
 }
 iframe {
   width: 390px;
-  height: clamp(568px, 100vh - 120px, 844px);
+  height: clamp(568px, 100vh - 144px, 844px);
   border: 6px solid light-dark(#111827, #374151);
   border-radius: 36px;
 }
@@ -29,7 +29,7 @@ iframe {
   display: flex;
   flex-wrap: wrap;
   justify-content: center;
-  gap: 8px 16px;
+  gap: 8px 12px;
   margin-top: 8px;
 }
 .controls label {

@@ -1,0 +1,84 @@
+import type { AppNotification } from '../platform/notificationTypes';
+import type { RootState } from '../redux/rootReducer';
+import { selectCircle } from '../redux/selectors/circles';
+import { selectClockOffsetMs, selectIsOnline } from '../redux/selectors/connection';
+import { selectNearbyDogs, selectOwnDogState } from '../redux/selectors/dogStates';
+import { selectHousehold } from '../redux/selectors/household';
+import { selectUnreadCounts } from '../redux/selectors/messages';
+import { selectQueueEntries } from '../redux/selectors/queue';
+import { selectWaitRequests } from '../redux/selectors/waitRequests';
+import { CLOCK_TOLERANCE_MS, isDue } from './reminders';
+
+export interface ValidityContext {
+  state: RootState;
+  /** The result of deriveReminders for state and now. */
+  reminders: AppNotification[];
+  now: number;
+}
+
+function hasQueuedBringIn(state: RootState, { outings = [] }: AppNotification): boolean {
+  return selectQueueEntries(state).some(
+    entry =>
+      entry.kind === 'bringIn' && outings.some(({ outingId }) => outingId === entry.outingId),
+  );
+}
+
+function matchesState(notification: AppNotification, context: ValidityContext): boolean {
+  const { state, reminders, now } = context;
+  const { type, dogId = '', circleId = '', outings = [] } = notification;
+  const reminder = reminders.find(({ id }) => id === notification.id);
+  const areOutingsOpen = outings.every(
+    outing => selectOwnDogState(state, outing.dogId)?.outingId === outing.outingId,
+  );
+  switch (type) {
+    case 'outingStatus':
+    case 'stillOut':
+    case 'allClear':
+    case 'planReminder':
+      return reminder?.type === type && isDue(reminder, now);
+    case 'waitExpired':
+      // The server deletes an expired request, so this reminder outlives its record.
+      return reminder
+        ? reminder.eventKey === notification.eventKey
+        : selectOwnDogState(state, dogId)?.state === 'inside';
+    case 'ownDogOut':
+      return areOutingsOpen;
+    case 'ownDogIn':
+      return selectOwnDogState(state, dogId)?.state !== 'out';
+    case 'conflictingDogOut':
+      return (
+        areOutingsOpen && selectNearbyDogs(state).some(dog => dog.overlapDogIds.includes(dogId))
+      );
+    case 'dogWaiting':
+      return (
+        areOutingsOpen &&
+        selectWaitRequests(state).some(request => request.blockingDogIds.includes(dogId))
+      );
+    case 'nearbyDogOut': {
+      // The payload has no id of the neighbor's dog, so any dog that was out by then counts.
+      const sentAt = notification.displayAt + selectClockOffsetMs(state) + CLOCK_TOLERANCE_MS;
+      return selectNearbyDogs(state).some(dog => Date.parse(dog.stateChangedAt) <= sentAt);
+    }
+    case 'message':
+      return selectUnreadCounts(state)[circleId] > 0;
+    case 'report':
+      return selectCircle(state, circleId) !== undefined;
+    case 'memberJoined':
+      return selectHousehold(state) !== undefined;
+  }
+}
+
+/** Reports whether what notification says is still true. */
+export function isNotificationValid(
+  notification: AppNotification,
+  context: ValidityContext,
+): boolean {
+  if (notification.expiresAt !== undefined && notification.expiresAt <= context.now) {
+    return false;
+  }
+  // A push can be newer than a stale snapshot, so only the user's own press contradicts it.
+  if (notification.source === 'server' && !selectIsOnline(context.state)) {
+    return !hasQueuedBringIn(context.state, notification);
+  }
+  return matchesState(notification, context);
+}
