@@ -16,7 +16,7 @@ import type { NotificationCategory } from './categories';
 const LEAD_TIME_MS = 5 * MINUTE_MS;
 const PLAN_HORIZON_DAY_COUNT = 30;
 /** Covers the error of the clock offset, so that a reminder is due when its push arrives. */
-export const CLOCK_TOLERANCE_MS = 5 * SECOND_MS;
+const CLOCK_TOLERANCE_MS = 5 * SECOND_MS;
 
 /** Times are server time, until deriveReminders converts them. */
 type Reminder = Omit<AppNotification, 'eventKey' | 'source'> & { expiresAt: number };
@@ -83,10 +83,12 @@ function createStillOutReminder(outing: OpenOuting, uses24HourClock: boolean): R
 
 /** "All clear" once the server has given the request its turn, otherwise its expiry. */
 function createWaitReminder(request: WaitRequest, dog: Dog): Reminder {
-  const { clearedBy, blockingDogIds, precedingDogIds } = request;
+  const { turnEndsAt, clearedBy, precedingDogIds } = request;
   const requestExpiresAt = Date.parse(request.expiresAt);
-  const sharedFields = { id: `wait:${dog.id}`, dogId: dog.id, isSilent: false };
-  if (clearedBy && blockingDogIds.length === 0 && precedingDogIds.length === 0) {
+  const sharedFields = { id: `wait:${dog.id}`, dogId: dog.id };
+  const hasTurn = turnEndsAt !== undefined;
+  const isClearAfterTurn = clearedBy !== undefined && precedingDogIds.length === 0;
+  if (hasTurn || isClearAfterTurn) {
     return {
       ...sharedFields,
       type: 'allClear',
@@ -95,6 +97,7 @@ function createWaitReminder(request: WaitRequest, dog: Dog): Reminder {
         clearedBy === 'auto'
           ? `The other dog is probably inside, but nobody confirmed it. Have a look before ${dog.name} goes out.`
           : `It’s ${dog.name}’s turn. Thanks for waiting!`,
+      isSilent: !hasTurn,
       displayAt: Date.parse(request.createdAt),
       expiresAt: requestExpiresAt,
       category: 'letOut',
@@ -105,6 +108,7 @@ function createWaitReminder(request: WaitRequest, dog: Dog): Reminder {
     type: 'waitExpired',
     title: 'Still waiting?',
     body: `${dog.name} has waited 10 minutes. See who is out now.`,
+    isSilent: false,
     displayAt: requestExpiresAt,
     expiresAt: requestExpiresAt + 30 * MINUTE_MS,
     category: 'waitExpired',

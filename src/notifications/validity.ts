@@ -1,13 +1,13 @@
 import type { AppNotification } from '../platform/notificationTypes';
 import type { RootState } from '../redux/rootReducer';
 import { selectCircle } from '../redux/selectors/circles';
-import { selectClockOffsetMs, selectIsOnline } from '../redux/selectors/connection';
+import { selectIsOnline } from '../redux/selectors/connection';
 import { selectNearbyDogs, selectOwnDogState } from '../redux/selectors/dogStates';
 import { selectHousehold } from '../redux/selectors/household';
-import { selectUnreadCounts } from '../redux/selectors/messages';
+import { selectCircleMessages, selectUnreadCounts } from '../redux/selectors/messages';
 import { selectQueueEntries } from '../redux/selectors/queue';
 import { selectWaitRequests } from '../redux/selectors/waitRequests';
-import { CLOCK_TOLERANCE_MS, isDue } from './reminders';
+import { isDue } from './reminders';
 
 export interface ValidityContext {
   state: RootState;
@@ -20,6 +20,13 @@ function hasQueuedBringIn(state: RootState, { outings = [] }: AppNotification): 
   return selectQueueEntries(state).some(
     entry =>
       entry.kind === 'bringIn' && outings.some(({ outingId }) => outingId === entry.outingId),
+  );
+}
+
+/** notificationId ends with the message's id. An erased message has no fromUserId. */
+function isMessageVisible(state: RootState, circleId: string, notificationId: string): boolean {
+  return selectCircleMessages(state, circleId).some(
+    message => message.fromUserId && notificationId.endsWith(message.id),
   );
 }
 
@@ -54,13 +61,13 @@ function matchesState(notification: AppNotification, context: ValidityContext): 
         areOutingsOpen &&
         selectWaitRequests(state).some(request => request.blockingDogIds.includes(dogId))
       );
-    case 'nearbyDogOut': {
-      // The payload has no id of the neighbor's dog, so any dog that was out by then counts.
-      const sentAt = notification.displayAt + selectClockOffsetMs(state) + CLOCK_TOLERANCE_MS;
-      return selectNearbyDogs(state).some(dog => Date.parse(dog.stateChangedAt) <= sentAt);
-    }
+    case 'nearbyDogOut':
+      return selectNearbyDogs(state).some(dog => notification.id === `nearby-dog:${dog.dogId}`);
     case 'message':
-      return selectUnreadCounts(state)[circleId] > 0;
+      return (
+        selectUnreadCounts(state)[circleId] > 0 &&
+        isMessageVisible(state, circleId, notification.id)
+      );
     case 'report':
       return selectCircle(state, circleId) !== undefined;
     case 'memberJoined':

@@ -34,7 +34,7 @@ function getAndroidDefaults(channelId: ChannelId, isSilent: boolean): Notificati
 }
 
 function getAndroidOptions(notification: AppNotification): NotificationAndroid {
-  const { type, body, category, displayAt, expiresAt, isSilent } = notification;
+  const { type, source, body, category, displayAt, expiresAt, isSilent } = notification;
   const isOngoing = type === 'outingStatus';
   return {
     ...getAndroidDefaults(getChannelId(notification), isSilent),
@@ -43,7 +43,8 @@ function getAndroidOptions(notification: AppNotification): NotificationAndroid {
       title: label,
       pressAction: { id: action, launchActivity: opensApp ? 'default' : undefined },
     })),
-    timestamp: displayAt,
+    // A reminder shows the time at which it fires, which is the default.
+    timestamp: isOngoing || source === 'server' ? displayAt : undefined,
     showTimestamp: true,
     showChronometer: isOngoing,
     ongoing: isOngoing,
