@@ -28,7 +28,7 @@ export function NotificationBanner() {
         tone="warning"
         icon={BellOff}
         message="Notifications are off, so nearby alerts will not arrive."
-        action={{ label: 'Open settings', onPress: links.openAppSettings }}
+        action={{ label: 'Open settings', onPress: () => links.openAppSettings() }}
       />
     );
   }
