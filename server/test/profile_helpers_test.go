@@ -1,6 +1,7 @@
 package test
 
 import (
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -9,6 +10,7 @@ import (
 	"yardlight/server/internal/dto"
 	"yardlight/server/internal/household"
 	"yardlight/server/internal/model"
+	"yardlight/server/internal/syncversion"
 	"yardlight/server/test/testserver"
 )
 
@@ -39,6 +41,15 @@ func readRolesByUser(server *testserver.Server, home *testserver.Household) map[
 
 func readCircles(server *testserver.Server, home *testserver.Household) []dto.Circle {
 	return testserver.Read(server, func(tx *database.Tx) ([]dto.Circle, error) { return server.App.Circles.List(tx, home.ID) })
+}
+
+// readVersions returns the versions of section in every scope that the user can see.
+func readVersions(server *testserver.Server, user *testserver.Client, section syncversion.Section) []int64 {
+	return testserver.Query[[]int64](server, fmt.Sprintf(`
+		SELECT %[1]s FROM users WHERE id = @id
+		UNION SELECT %[1]s FROM households JOIN memberships ON household_id = id WHERE user_id = @id
+		UNION SELECT %[1]s FROM circles JOIN circle_members ON circle_id = id JOIN memberships USING (household_id)
+			WHERE user_id = @id`, section), map[string]any{"id": user.UserID})
 }
 
 func insertDogRow(server *testserver.Server, home *testserver.Household, stateChangedBy *testserver.Client) (dogID string) {

@@ -6,6 +6,7 @@ import (
 	"yardlight/server/internal/database"
 	"yardlight/server/internal/dto"
 	"yardlight/server/internal/model"
+	"yardlight/server/internal/notification"
 	"yardlight/server/internal/syncversion"
 )
 
@@ -17,6 +18,11 @@ func (s *Service) Advance(tx *database.Tx, householdID string) error {
 
 // AdvanceAfterOuting updates the queue after outing has started or ended.
 func (s *Service) AdvanceAfterOuting(tx *database.Tx, outing model.Outing) error {
+	if outing.EndedAt != nil && outing.WaitingNotified {
+		if err := notification.Withdraw(tx, waitingIDPrefix+outing.ID); err != nil {
+			return err
+		}
+	}
 	return s.advance(tx, outing.HouseholdID, outing.EndReason)
 }
 

@@ -11,7 +11,10 @@ import (
 	"yardlight/server/internal/notification"
 )
 
-const allClearIDPrefix = "wait:"
+const (
+	allClearIDPrefix = "wait:"
+	waitingIDPrefix  = "dog-waiting:"
+)
 
 // claimWaitingNotifications returns a notification for each dog that blocks a request and whose
 // outing has had none, and marks those outings. It names the dog that has waited longest.
@@ -35,7 +38,7 @@ func claimWaitingNotifications(tx *database.Tx, stored storedQueue) ([]notificat
 	for _, blocking := range claimedDogs {
 		waiting := waitingDogsByBlockingID[blocking.ID]
 		notifications = append(notifications, notification.Notification{
-			ID:                  "dog-waiting:" + blocking.LatestOutingID,
+			ID:                  waitingIDPrefix + blocking.LatestOutingID,
 			Type:                dto.NotificationDogWaiting,
 			Title:               waiting.Name + " is waiting",
 			Body:                fmt.Sprintf("No rush. We’ll let them know when %s is back inside.", blocking.Name),
