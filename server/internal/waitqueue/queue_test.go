@@ -1,6 +1,7 @@
 package waitqueue
 
 import (
+	"os"
 	"slices"
 	"testing"
 	"time"
@@ -13,6 +14,12 @@ import (
 )
 
 var startTime = time.Date(2027, time.January, 11, 15, 0, 0, 0, time.UTC)
+
+// TestMain makes the random histories repeatable. -rapid.seed=0 draws new ones.
+func TestMain(m *testing.M) {
+	os.Args = slices.Insert(os.Args, 1, "-rapid.seed=1")
+	m.Run()
+}
 
 // checkRandomHistories advances a queue through random changes of time, blocking dogs and
 // conflicts. After each advance, it calls checkRequest with the requests that conflict with
