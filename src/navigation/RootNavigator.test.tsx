@@ -136,6 +136,12 @@ describe('onboarding', () => {
     expect(app.getRouteName()).toBe('Home');
   });
 
+  test('does not start when the first snapshot precedes the first render', async () => {
+    const app = await renderApp({ snapshot: SNAPSHOT_WITHOUT_CIRCLE });
+
+    expect(app.getRouteName()).toBe('Home');
+  });
+
   test('does not start when the last circle is lost', async () => {
     const app = await renderApp();
 

@@ -22,6 +22,7 @@ import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { SignUpScreen } from '../screens/SignUp/SignUpScreen';
 import { TriggerSetupScreen } from '../screens/TriggerSetup/TriggerSetupScreen';
+import { useWasOnboarding } from './onboardingFlag';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 import { useOnboardingStep } from './useOnboardingStep';
@@ -65,11 +66,20 @@ const MAIN_SCREENS = (
 export function RootNavigator() {
   useInvitationLinks();
   const stage = useAppSelector(selectSessionStage);
-  return stage === 'restoring' ? <Screen>{null}</Screen> : <StageNavigator stage={stage} />;
+  const wasOnboarding = useWasOnboarding();
+  if (stage === 'restoring' || wasOnboarding === undefined) {
+    return <Screen>{null}</Screen>;
+  }
+  return <StageNavigator stage={stage} wasOnboarding={wasOnboarding} />;
 }
 
-function StageNavigator({ stage }: { stage: Exclude<SessionStage, 'restoring'> }) {
-  const { step, skipCircleStep } = useOnboardingStep();
+interface StageNavigatorProps {
+  stage: Exclude<SessionStage, 'restoring'>;
+  wasOnboarding: boolean;
+}
+
+function StageNavigator({ stage, wasOnboarding }: StageNavigatorProps) {
+  const { step, skipCircleStep } = useOnboardingStep(wasOnboarding);
   const isInMainApp = stage === 'ready' && !step;
   return (
     <>
