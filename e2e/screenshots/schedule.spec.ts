@@ -1,5 +1,10 @@
 import type { Page } from '@playwright/test';
-import { createLinkedNeighbors, createTestHousehold, logInAccount } from '../support/accounts';
+import {
+  createLinkedNeighbors,
+  createTestCircle,
+  createTestHousehold,
+  logInAccount,
+} from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test, updateDeviceSettings } from '../support/fixtures';
 import { createTestPlan, openSchedule, setStartTime } from '../support/plans';
@@ -68,6 +73,7 @@ test.describe('travelling', () => {
 
 test('empty schedule and plan editor errors', async ({ server, openDevice }) => {
   const maya = await createTestHousehold(server, { dogNames: [] });
+  await createTestCircle(maya);
   const page = await openSchedule(await openDevice(maya));
   await captureScreen(page, 'schedule-no-dogs');
 

@@ -134,3 +134,17 @@ test('the timeline opens at the current time on each visit', async ({
 
   await expect(block).toBeInViewport();
 });
+
+test('a plan for next week is in view after saving', async ({ server, openDevice }) => {
+  const { maya } = await createLinkedNeighbors(server);
+  const page = await openSchedule(await openDevice(maya));
+  await page
+    .getByRole('radio', { name: 'Saturday' })
+    .dragTo(page.getByRole('radio', { name: 'Tuesday' }), { steps: 10 });
+
+  await page.getByRole('button', { name: 'Add a plan' }).click();
+  await page.getByRole('button', { name: 'Save plan' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Friday, January 15' })).toBeChecked();
+  await expect(page.getByRole('button', { name: 'Biscuit, 8:00–8:15' })).toBeInViewport();
+});

@@ -27,12 +27,12 @@ export function formatTimeRange(
   return `${startPeriod === endPeriod ? startDigits : startText}–${endText}`;
 }
 
-/** "every day", "on every weekday", "on Fri, Jan 8" */
+/** "every day", "on weekdays", "on Fri, Jan 8" */
 export function describeDays({ repeat, date }: Pick<PlanTiming, 'repeat' | 'date'>): string {
   if (date) {
     return `on ${formatShortDate(date)}`;
   }
-  return repeat === 'daily' ? 'every day' : 'on every weekday';
+  return repeat === 'daily' ? 'every day' : 'on weekdays';
 }
 
 /** "8:10–8:25 every day", in the plan's own time zone. */

@@ -61,25 +61,29 @@ export function WeekRow({
             aria-checked={date === selectedDate}
             disabled={isDisabled}
             onPress={() => onSelect(date)}
-            style={[
-              styles.day,
-              date === today && styles.today,
-              date === selectedDate && styles.selected,
-              isDisabled && styles.disabled,
-            ]}
+            style={styles.day}
           >
-            {hasDayNames && (
-              <Text
-                variant="tabLabel"
-                color={getHighlightColor(date) ?? 'textMuted'}
-                maxFontSizeMultiplier={1.4}
-              >
-                {dayjs(date).format('ddd')}
+            <View
+              style={[
+                styles.pill,
+                date === today && styles.today,
+                date === selectedDate && styles.selected,
+                isDisabled && styles.disabled,
+              ]}
+            >
+              {hasDayNames && (
+                <Text
+                  variant="tabLabel"
+                  color={getHighlightColor(date) ?? 'textMuted'}
+                  maxFontSizeMultiplier={1.4}
+                >
+                  {dayjs(date).format('ddd')}
+                </Text>
+              )}
+              <Text variant="rowTitle" color={getHighlightColor(date)} maxFontSizeMultiplier={1.6}>
+                {dayjs(date).date()}
               </Text>
-            )}
-            <Text variant="rowTitle" color={getHighlightColor(date)} maxFontSizeMultiplier={1.6}>
-              {dayjs(date).date()}
-            </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -89,9 +93,9 @@ export function WeekRow({
 
 const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
-    day: {
-      flex: 1,
-      minHeight: MIN_TOUCH_TARGET,
+    day: { flex: 1, minHeight: MIN_TOUCH_TARGET, paddingHorizontal: 1 },
+    pill: {
+      flexGrow: 1,
       alignItems: 'center',
       justifyContent: 'center',
       paddingVertical: 9,

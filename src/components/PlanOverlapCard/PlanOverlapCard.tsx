@@ -40,6 +40,7 @@ export function PlanOverlapCard({
   if (overlappingPlans.length === 0) {
     return null;
   }
+  const days = draft.repeat === 'weekdays' ? 'on every weekday' : describeDays(draft);
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
@@ -59,8 +60,8 @@ export function PlanOverlapCard({
       </View>
       <Text variant="label" color="onWarningContainer">
         {clearTimes.length > 0
-          ? `Clear ${describeDays(draft)}`
-          : `No time is clear ${describeDays(draft)}. A shorter outing may fit.`}
+          ? `Clear ${days}`
+          : `No time is clear ${days}. A shorter outing may fit.`}
       </Text>
       {clearTimes.length > 0 && (
         <ButtonRow>

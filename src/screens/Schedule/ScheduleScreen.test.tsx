@@ -200,6 +200,14 @@ describe('the overlap banner', () => {
     expect(screen.getByText('Biscuit and Rex overlap')).toBeOnTheScreen();
   });
 
+  test('counts several plans with an overlap', async () => {
+    await renderSchedule({
+      plans: [createPlan(), createPlan({ id: 'plan-2', startTime: '08:20' }), createNeighborPlan()],
+    });
+
+    expect(screen.getByText('2 of your plans have an overlap')).toBeOnTheScreen();
+  });
+
   test('is absent when the dogs have no conflict', async () => {
     await renderSchedule({ plans: [createPlan({ dogId: 'olive' }), createNeighborPlan()] });
 

@@ -1,119 +1,12 @@
-import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
-import CalendarSearch from 'lucide-react-native/icons/calendar-search';
-import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { DatePickerSheet } from '../../components/DatePicker/DatePickerSheet';
-import { TabHeader } from '../../components/Header/TabHeader';
-import { HomeTimeBanner } from '../../components/HomeTimeBanner/HomeTimeBanner';
-import { IconButton } from '../../components/IconButton/IconButton';
-import { OfflineBanner } from '../../components/OfflineBanner/OfflineBanner';
-import { Screen } from '../../components/Screen/Screen';
-import { SyncRefreshControl } from '../../components/SyncRefreshControl/SyncRefreshControl';
-import { useHouseholdDate } from '../../hooks/useHouseholdDate';
-import type { TabParamList } from '../../navigation/types';
-import { useAppSelector } from '../../redux/hooks';
-import { selectActiveDogs } from '../../redux/selectors/household';
-import {
-  selectHouseholdTimeZone,
-  selectNeighborPlanDetails,
-  selectOwnPlanDetails,
-} from '../../redux/selectors/planDetails';
-import { formatLongDate } from '../../utils/calendarDate';
-import { buildDaySchedule, listBlocks } from '../../utils/daySchedule';
-import { isNeighborEntry, type TimelineBlock } from '../../utils/timelineLayout';
-import { getDayInterval } from '../../utils/timeZone';
-import { BlockSheet } from './components/BlockSheet';
-import { EmptyDay } from './components/EmptyDay';
-import { OverlapBanner } from './components/OverlapBanner';
-import { Timeline } from './components/Timeline';
-import { WeekStrip } from './components/WeekStrip';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import { DayView } from './components/DayView';
 
-function useDaySchedule(date: string) {
-  const timeZone = useAppSelector(selectHouseholdTimeZone);
-  const ownPlans = useAppSelector(selectOwnPlanDetails);
-  const neighborPlans = useAppSelector(selectNeighborPlanDetails);
-  return useMemo(
-    () => buildDaySchedule(ownPlans, neighborPlans, getDayInterval(date, timeZone)),
-    [ownPlans, neighborPlans, date, timeZone],
-  );
-}
-
+/**
+ * Mounts DayView for each visit to the tab, so that it opens at the current time. Unlike focus,
+ * the selected tab stays the same under the plan editor, which keeps the date and scroll offset.
+ */
 export function ScheduleScreen() {
-  const navigation = useNavigation();
-  const tabNavigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
-  const hasDogs = useAppSelector(state => selectActiveDogs(state).length > 0);
-  const today = useHouseholdDate();
-  // Undefined follows today across midnight.
-  const [otherDate, setOtherDate] = useState<string>();
-  const [tabPressCount, setTabPressCount] = useState(0);
-  const [isPickingDate, setIsPickingDate] = useState(false);
-  const [openedBlock, setOpenedBlock] = useState<TimelineBlock>();
-  const date = otherDate ?? today;
-  const schedule = useDaySchedule(date);
-
-  // The tab stays mounted, so each press of it remounts the timeline at the current time.
-  useEffect(
-    () =>
-      tabNavigation.addListener('tabPress', () => {
-        setOtherDate(undefined);
-        setTabPressCount(count => count + 1);
-      }),
-    [tabNavigation],
-  );
-
-  const openBlock = useCallback(
-    (block: TimelineBlock) => {
-      const [entry] = block.entries;
-      if (block.entries.length === 1 && !isNeighborEntry(entry)) {
-        navigation.navigate('PlanEditor', { planId: entry.plan.id });
-      } else {
-        setOpenedBlock(block);
-      }
-    },
-    [navigation],
-  );
-  const selectDate = (nextDate: string) => setOtherDate(nextDate === today ? undefined : nextDate);
-  const showToday = date === today ? undefined : () => selectDate(today);
-  const addPlan = () => navigation.navigate('PlanEditor', { date });
-
-  const header = (
-    <TabHeader caption={formatLongDate(date)} title="Schedule">
-      <IconButton
-        icon={CalendarSearch}
-        accessibilityLabel="Go to a date"
-        onPress={() => setIsPickingDate(true)}
-      />
-      <IconButton icon={Plus} variant="primary" accessibilityLabel="Add a plan" onPress={addPlan} />
-    </TabHeader>
-  );
-  return (
-    <>
-      <Screen header={header} refreshControl={<SyncRefreshControl />}>
-        <WeekStrip selectedDate={date} today={today} onSelect={selectDate} />
-        <OfflineBanner />
-        <HomeTimeBanner />
-        <OverlapBanner overlaps={schedule.overlaps} />
-        {listBlocks(schedule).length > 0 ? (
-          <Timeline
-            key={`${date}/${tabPressCount}`}
-            schedule={schedule}
-            onOpenBlock={openBlock}
-            onShowToday={showToday}
-          />
-        ) : (
-          <EmptyDay hasDogs={hasDogs} onAddPlan={addPlan} onShowToday={showToday} />
-        )}
-      </Screen>
-      {isPickingDate && (
-        <DatePickerSheet
-          title="Go to a date"
-          value={date}
-          onSelect={selectDate}
-          onClose={() => setIsPickingDate(false)}
-        />
-      )}
-      {openedBlock && <BlockSheet block={openedBlock} onClose={() => setOpenedBlock(undefined)} />}
-    </>
-  );
+  const { key } = useRoute();
+  const isSelectedTab = useNavigationState(({ routes, index }) => routes[index].key === key);
+  return isSelectedTab ? <DayView /> : null;
 }

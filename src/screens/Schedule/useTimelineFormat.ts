@@ -12,8 +12,12 @@ export function useTimelineFormat() {
   const uses24HourClock = usePlatform().locale.uses24HourClock();
   return useMemo(() => {
     const getTime = (instantMs: number) => convertInstantToWallClock(instantMs, timeZone).time;
+    const formatTime = (instantMs: number) =>
+      formatWallClockTime(getTime(instantMs), uses24HourClock);
     return {
-      formatTime: (instantMs: number) => formatWallClockTime(getTime(instantMs), uses24HourClock),
+      formatTime,
+      /** Omits AM and PM, for text beside the time axis. */
+      formatShortTime: (instantMs: number) => formatTime(instantMs).split(' ')[0],
       formatInterval: ({ startMs, endMs }: Interval) =>
         formatTimeRange(getTime(startMs), getTime(endMs), uses24HourClock),
     };

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { Icon } from '../../../components/Icon/Icon';
 import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
@@ -12,6 +12,11 @@ import { useStyles } from '../../../hooks/useTheme';
 import type { Dog } from '../../../types/api';
 import type { PlanFormValues } from '../planForm';
 
+/** Past either limit, full-size options would push the time off the screen. */
+const MAX_FULL_SIZE_DOG_COUNT = 4;
+const MIN_FULL_SIZE_WINDOW_WIDTH = 375;
+const COMPACT_AVATAR_SIZE = 28;
+
 interface DogChooserProps {
   control: Control<PlanFormValues>;
   dogs: Dog[];
@@ -21,6 +26,8 @@ interface DogChooserProps {
 export function DogChooser({ control, dogs, allowsMultiple }: DogChooserProps) {
   const styles = useStyles(createStyles);
   const { value: dogIds, onChange } = useController({ control, name: 'dogIds' }).field;
+  const { width } = useWindowDimensions();
+  const isCompact = dogs.length > MAX_FULL_SIZE_DOG_COUNT || width < MIN_FULL_SIZE_WINDOW_WIDTH;
 
   function toggleDog(dogId: string) {
     onChange(dogIds.includes(dogId) ? dogIds.filter(id => id !== dogId) : [...dogIds, dogId]);
@@ -44,15 +51,25 @@ export function DogChooser({ control, dogs, allowsMultiple }: DogChooserProps) {
               role={allowsMultiple ? 'checkbox' : 'radio'}
               aria-checked={isSelected}
               onPress={() => (allowsMultiple ? toggleDog(dog.id) : onChange([dog.id]))}
-              style={[styles.option, isSelected && styles.selectedOption]}
+              style={[
+                styles.option,
+                isCompact && styles.compactOption,
+                isSelected && styles.selectedOption,
+              ]}
             >
-              <DogAvatar dog={dog} size={40} />
-              <Text variant="rowTitle" style={styles.name}>
+              {isCompact && isSelected ? (
+                <Icon icon={CircleCheck} color="primary" size={COMPACT_AVATAR_SIZE} />
+              ) : (
+                <DogAvatar dog={dog} size={isCompact ? COMPACT_AVATAR_SIZE : 40} />
+              )}
+              <Text variant={isCompact ? 'label' : 'rowTitle'} style={styles.name}>
                 {dog.name}
               </Text>
-              <View style={styles.check}>
-                {isSelected && <Icon icon={CircleCheck} color="primary" size={22} />}
-              </View>
+              {!isCompact && (
+                <View style={styles.check}>
+                  {isSelected && <Icon icon={CircleCheck} color="primary" size={22} />}
+                </View>
+              )}
             </Touchable>
           );
         })}
@@ -78,6 +95,7 @@ const createStyles = (colors: ThemeColors) =>
       backgroundColor: colors.surface,
       boxShadow: `0 3px 12px ${colors.shadow}`,
     },
+    compactOption: { minWidth: 0, gap: 6, padding: 6, paddingRight: 10 },
     selectedOption: { borderColor: colors.primary },
     name: { flexGrow: 1, flexShrink: 1 },
     check: { width: 22 },

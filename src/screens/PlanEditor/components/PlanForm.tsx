@@ -136,7 +136,7 @@ export function PlanForm({ mode, savedPlan, defaultValues, now }: PlanFormProps)
       {planToDelete && (
         <ConfirmSheet
           title="Delete this plan?"
-          message={`${planToDelete.dog.name}’s outing at ${describeTiming(planToDelete, locale.uses24HourClock())} leaves the schedule for everyone, and its reminders stop.`}
+          message={`${planToDelete.dog.name}’s plan, ${describeTiming(planToDelete, locale.uses24HourClock())}, will be removed for everyone, along with its reminders.`}
           confirmLabel="Delete"
           isDestructive
           onConfirm={api => deletePlanIfPresent(api, planToDelete.id)}

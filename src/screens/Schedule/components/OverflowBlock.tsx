@@ -1,5 +1,6 @@
 import Zap from 'lucide-react-native/icons/zap';
 import { StyleSheet } from 'react-native';
+import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { Icon } from '../../../components/Icon/Icon';
 import { Text } from '../../../components/Text/Text';
 import { Touchable } from '../../../components/Touchable/Touchable';
@@ -24,7 +25,7 @@ interface OverflowBlockProps {
   onPress(): void;
 }
 
-/** The count of the plans that have no block of their own. */
+/** The count of the plans that have no block of their own, or the dog of a single one. */
 export function OverflowBlock({ block, day, onPress }: OverflowBlockProps) {
   const { colors } = useTheme();
   const { formatTime } = useTimelineFormat();
@@ -42,9 +43,13 @@ export function OverflowBlock({ block, day, onPress }: OverflowBlockProps) {
         { backgroundColor: colors[fill], borderColor: colors[border] },
       ]}
     >
-      <Text variant="badge" color={content} maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}>
-        +{block.entries.length}
-      </Text>
+      {block.entries.length === 1 ? (
+        <DogAvatar dog={entry.plan.dog} size={28} />
+      ) : (
+        <Text variant="badge" color={content} maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}>
+          +{block.entries.length}
+        </Text>
+      )}
       {entry.conflictLevel !== 'none' && <Icon icon={Zap} color={content} size={11} />}
     </Touchable>
   );

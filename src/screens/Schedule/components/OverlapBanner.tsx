@@ -5,21 +5,33 @@ import { useNow } from '../../../hooks/useNow';
 import type { OwnPlanDetails } from '../../../redux/selectors/planDetails';
 import { listAvoidableOverlaps, type PlanOverlap } from '../../../utils/daySchedule';
 import { MINUTE_MS } from '../../../utils/duration';
+import { summarizeDogNames } from '../../../utils/planText';
 import { FindTimeSheet } from './FindTimeSheet';
 
-/** Names the day's first overlap that moving a plan can still avoid. */
+/** Longer names wrap to so many lines that they push the timeline off a small screen. */
+const MAX_NAMES_LENGTH = 28;
+
+function describeOverlaps(overlaps: PlanOverlap[]): string {
+  if (overlaps.length > 1) {
+    return `${overlaps.length} of your plans have an overlap`;
+  }
+  const [{ own, neighbors }] = overlaps;
+  const names = summarizeDogNames([own, ...neighbors].map(({ plan }) => plan));
+  return names.length > MAX_NAMES_LENGTH ? 'One of your plans has an overlap' : `${names} overlap`;
+}
+
+/** Offers to move the day's first plan whose overlap can still be avoided. */
 export function OverlapBanner({ overlaps }: { overlaps: PlanOverlap[] }) {
   const avoidableOverlaps = listAvoidableOverlaps(overlaps, useNow(MINUTE_MS));
   const [planToMove, setPlanToMove] = useState<OwnPlanDetails>();
   const overlap = avoidableOverlaps.at(0);
-  const suffix = avoidableOverlaps.length > 1 ? `, plus ${avoidableOverlaps.length - 1} more` : '';
   return (
     <>
       {overlap && (
         <Banner
           tone="warning"
           icon={Zap}
-          message={`${overlap.own.plan.dog.name} and ${overlap.neighbors[0].plan.dog.name} overlap${suffix}`}
+          message={describeOverlaps(avoidableOverlaps)}
           action={{ label: 'Find a time', onPress: () => setPlanToMove(overlap.own.plan) }}
         />
       )}

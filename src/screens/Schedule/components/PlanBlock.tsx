@@ -36,7 +36,7 @@ interface PlanBlockProps {
 export function PlanBlock({ block, day, isBesideOverflow, onPress }: PlanBlockProps) {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const { formatTime, formatInterval } = useTimelineFormat();
+  const { formatShortTime, formatInterval } = useTimelineFormat();
   const [entry] = block.entries;
   const names = block.entries.map(({ plan }) => plan.dog.name);
   const { fill, border, content } = isNeighborEntry(entry)
@@ -44,30 +44,34 @@ export function PlanBlock({ block, day, isBesideOverflow, onPress }: PlanBlockPr
     : OWN_COLORS;
   const isWindowWide = width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
   const isNarrow = isBesideOverflow && !isWindowWide;
-  const timeRange = formatInterval(entry);
+  const shownInstants = isNarrow ? [entry.startMs] : [entry.startMs, entry.endMs];
+  const conflictIcon = entry.conflictLevel !== 'none' && (
+    <Icon icon={Zap} color={content} size={11} />
+  );
 
   return (
     <Touchable
-      aria-label={`${joinNames(names)}, ${timeRange}${LABEL_SUFFIXES[entry.conflictLevel]}`}
+      aria-label={`${joinNames(names)}, ${formatInterval(entry)}${LABEL_SUFFIXES[entry.conflictLevel]}`}
       onPress={() => onPress()}
       style={[
         styles.block,
         getBlockFrame(block, day),
         { backgroundColor: colors[fill], borderColor: colors[border] },
         isBesideOverflow && styles.besideOverflow,
+        isNarrow && styles.narrow,
         entry.startMs < day.startMs && styles.fromPreviousDay,
         entry.endMs > day.endMs && styles.intoNextDay,
       ]}
     >
       {isWindowWide && !isBesideOverflow && <DogAvatar dog={entry.plan.dog} size={28} />}
       <View style={styles.text}>
-        <View style={styles.titleLine}>
+        <View style={styles.line}>
           <Text
             variant="badge"
             color={content}
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}
-            style={styles.name}
+            style={[styles.name, isNarrow && styles.narrowName]}
           >
             {names[0]}
           </Text>
@@ -76,18 +80,21 @@ export function PlanBlock({ block, day, isBesideOverflow, onPress }: PlanBlockPr
               +{names.length - 1}
             </Text>
           )}
-          {entry.conflictLevel !== 'none' && <Icon icon={Zap} color={content} size={11} />}
+          {!isNarrow && conflictIcon}
         </View>
-        <Text
-          variant="tabLabel"
-          color={content}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}
-          style={styles.times}
-        >
-          {isNarrow ? formatTime(entry.startMs) : timeRange}
-        </Text>
+        <View style={styles.line}>
+          <Text
+            variant="tabLabel"
+            color={content}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}
+            style={styles.times}
+          >
+            {shownInstants.map(formatShortTime).join('–')}
+          </Text>
+          {isNarrow && conflictIcon}
+        </View>
       </View>
     </Touchable>
   );
@@ -106,10 +113,12 @@ const styles = StyleSheet.create({
     borderRadius: 14,
   },
   besideOverflow: { right: MIN_TOUCH_TARGET + BLOCK_GAP, paddingRight: 3 },
+  narrow: { paddingLeft: 4, paddingRight: 1 },
   fromPreviousDay: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   intoNextDay: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   text: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   name: { flexShrink: 1, fontSize: 13 },
-  times: { fontWeight: '500' },
+  narrowName: { fontSize: 12 },
+  times: { flexShrink: 1, fontWeight: '500' },
 });

@@ -9,7 +9,7 @@ export const createStyles = (colors: ThemeColors) =>
     card: { flex: 1, minHeight: 260, gap: 0, padding: 0 },
     fill: { flex: 1 },
     columns: { flexDirection: 'row', gap: 6, paddingLeft: GUTTER_WIDTH, paddingRight: 8 },
-    header: { paddingTop: 16, paddingBottom: 8 },
+    header: { paddingTop: 14, paddingBottom: 10, borderBottomWidth: 1, borderColor: colors.border },
     viewport: {
       flex: 1,
       overflow: 'hidden',
