@@ -1,5 +1,5 @@
 import type { NeighborPlanDetails, OwnPlanDetails } from '../redux/selectors/planDetails';
-import { compareStarts, getIntersection, mergeIntervals } from './intervals';
+import { compareStarts, containsInstant, getIntersection, mergeIntervals } from './intervals';
 import { expandOccurrences, hasIntersection, type Occurrence } from './planOccurrences';
 import {
   layOutColumn,
@@ -112,7 +112,7 @@ export function listBlocks({ ownColumn, neighborColumn }: DaySchedule): Timeline
 /** Today opens at nowMs, and any other day at its first block, an own one if there is any. */
 export function getOpeningInstant(schedule: DaySchedule, nowMs: number): number {
   const { day, ownColumn } = schedule;
-  if (day.startMs <= nowMs && nowMs < day.endMs) {
+  if (containsInstant(day, nowMs)) {
     return nowMs;
   }
   return (ownColumn.planBlocks.at(0) ?? listBlocks(schedule).at(0) ?? day).startMs;

@@ -38,3 +38,7 @@ export function splitInterval({ startMs, endMs }: Interval, maxDurationMs: numbe
     endMs: Math.min(endMs, startMs + (index + 1) * maxDurationMs),
   }));
 }
+
+export function containsInstant({ startMs, endMs }: Interval, instantMs: number): boolean {
+  return startMs <= instantMs && instantMs < endMs;
+}

@@ -6,6 +6,7 @@ import { RADIUS } from '../../../constants/layout';
 import { useNow } from '../../../hooks/useNow';
 import { useStyles } from '../../../hooks/useTheme';
 import { MINUTE_MS, SECOND_MS } from '../../../utils/duration';
+import { containsInstant } from '../../../utils/intervals';
 import type { Interval } from '../../../utils/timeZone';
 import { getVerticalOffset, GUTTER_WIDTH, MAX_TIMELINE_FONT_SCALE } from '../timelineScale';
 import { useTimelineFormat } from '../useTimelineFormat';
@@ -46,7 +47,7 @@ const AxisLine = memo(({ offset, label, isNow = false }: AxisLineProps) => {
 export const TimeAxis = memo(({ day }: { day: Interval }) => {
   const nowMs = useNow(15 * SECOND_MS);
   const { formatTime } = useTimelineFormat();
-  const isToday = day.startMs <= nowMs && nowMs < day.endMs;
+  const isToday = containsInstant(day, nowMs);
   const ticks = useMemo(
     () =>
       Array.from({ length: (day.endMs - day.startMs) / TICK_INTERVAL_MS + 1 }, (_, index) => {
