@@ -53,7 +53,8 @@ CREATE TABLE outings (
 );
 CREATE UNIQUE INDEX outings_open_dog_id ON outings (dog_id) WHERE ended_at IS NULL;
 CREATE INDEX outings_open_auto_return_at ON outings (auto_return_at) WHERE ended_at IS NULL;
-CREATE INDEX outings_dog_id_ended_at ON outings (dog_id, end_reason, ended_at);
+CREATE INDEX outings_dog_id_ended_at ON outings (dog_id, end_reason, ended_at)
+  WHERE end_reason IS NOT NULL AND NOT mis_press;
 CREATE INDEX outings_household_id_started_at ON outings (household_id, started_at, id);
 CREATE INDEX outings_started_by ON outings (started_by);
 

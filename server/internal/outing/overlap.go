@@ -95,7 +95,7 @@ func (c dogConflicts) recordOverlaps(tx *database.Tx, outing model.Outing) error
 	if len(c.overlapping) == 0 {
 		return nil
 	}
-	query := selectOpenAfter(tx, conflict.ListIDs(c.overlapping), outing.StartedAt).Where("NOT mis_press")
+	query := selectOpenAfter(tx, conflict.ListIDs(c.overlapping), outing.StartedAt)
 	if outing.EndedAt != nil {
 		query = query.Where("started_at < ?", *outing.EndedAt)
 	}
@@ -126,12 +126,12 @@ func pruneOverlaps(tx *database.Tx, ended model.Outing) error {
 	return nil
 }
 
-// selectOpenAfter selects the outings of dogIDs that are open or that ended after instant.
-// Listing both end reasons lets SQLite seek to ended_at in the index outings_dog_id_ended_at.
+// selectOpenAfter selects the outings of dogIDs that are open or that ended after instant, except
+// mis-presses. Listing both end reasons lets SQLite seek to ended_at in outings_dog_id_ended_at.
 func selectOpenAfter(tx *database.Tx, dogIDs []string, instant time.Time) *gorm.DB {
 	return tx.Where(`rowid IN (
-		SELECT rowid FROM outings WHERE dog_id IN ? AND end_reason IS NULL
+		SELECT rowid FROM outings WHERE dog_id IN ? AND ended_at IS NULL
 		UNION ALL
-		SELECT rowid FROM outings WHERE dog_id IN ? AND end_reason IN ? AND ended_at > ?)`,
+		SELECT rowid FROM outings WHERE dog_id IN ? AND end_reason IN ? AND ended_at > ? AND NOT mis_press)`,
 		dogIDs, dogIDs, []dto.EndReason{dto.EndReasonManual, dto.EndReasonAuto}, instant)
 }
