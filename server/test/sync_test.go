@@ -77,6 +77,18 @@ func TestSyncAfterMissedSignalReturnsBothChanges(t *testing.T) {
 	assert.Len(t, snapshot.Messages, 1)
 }
 
+func TestExtensionChangesCursorOfOwnHouseholdOnly(t *testing.T) {
+	t.Parallel()
+	f := newDogFixture(t)
+	outingID := f.letOutAndAdvance(f.biscuit, 26*time.Minute)
+	ownCursor, neighborCursor := f.home.Admin.ReadSnapshot().Cursor, f.neighbor.Admin.ReadSnapshot().Cursor
+
+	f.home.Admin.ExtendOuting(outingID, 0).RequireSuccess()
+
+	assert.Equal(t, []string{"dogStatus"}, listReturnedSections(f.home.Admin.Sync(ownCursor)))
+	f.neighbor.Admin.Sync(neighborCursor).RequireStatus(http.StatusNoContent)
+}
+
 func TestLetOutInAnotherCircleKeepsCursor(t *testing.T) {
 	t.Parallel()
 	f := newDogFixture(t)

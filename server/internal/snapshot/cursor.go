@@ -13,20 +13,19 @@ const (
 	hashByteCount   = 9
 )
 
-// versionsQuery concatenates, per section, the versions of every scope that @userID can see.
+// versionsQuery concatenates, per section, the versions of every scope that one user can see.
 const versionsQuery = `
-	SELECT group_concat(profiles_version), group_concat(dog_status_version),
-		group_concat(plans_version), group_concat(messages_version)
-	FROM (
-		SELECT profiles_version, dog_status_version, plans_version, messages_version
-		FROM users WHERE id = @userID
-		UNION ALL
-		SELECT profiles_version, dog_status_version, plans_version, messages_version
-		FROM memberships JOIN households ON id = household_id WHERE user_id = @userID
-		UNION ALL
-		SELECT profiles_version, dog_status_version, plans_version, messages_version
-		FROM memberships JOIN circle_members USING (household_id) JOIN circles ON id = circle_id WHERE user_id = @userID
-	)`
+	SELECT
+		concat_ws(',', users.profiles_version, households.profiles_version, group_concat(circles.profiles_version)),
+		concat_ws(',', users.dog_status_version, households.dog_status_version, group_concat(circles.dog_status_version)),
+		concat_ws(',', users.plans_version, households.plans_version, group_concat(circles.plans_version)),
+		concat_ws(',', users.messages_version, households.messages_version, group_concat(circles.messages_version))
+	FROM users
+	LEFT JOIN memberships ON memberships.user_id = users.id
+	LEFT JOIN households ON households.id = memberships.household_id
+	LEFT JOIN circle_members ON circle_members.household_id = households.id
+	LEFT JOIN circles ON circles.id = circle_members.circle_id
+	WHERE users.id = ?`
 
 // Indexes of the sections in a cursor, in the order of the columns of versionsQuery.
 const (

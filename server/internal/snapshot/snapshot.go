@@ -3,7 +3,6 @@ package snapshot
 
 import (
 	"context"
-	"database/sql"
 
 	"yardlight/server/internal/authorization"
 	"yardlight/server/internal/circle"
@@ -27,14 +26,14 @@ type Service struct {
 
 // Get returns the sections that changed since the cursor since, or nil when none did.
 func (s *Service) Get(ctx context.Context, caller authorization.Caller, since string) (*dto.Snapshot, error) {
-	previous, userID := parseCursor(since), sql.Named("userID", caller.UserID)
+	previous := parseCursor(since)
 	// Most polls find no change, so they are answered without a transaction.
-	if current, err := scanCursor(s.DB.QueryRow(ctx, versionsQuery, userID)); err != nil || current == previous {
+	if current, err := scanCursor(s.DB.QueryRow(ctx, versionsQuery, caller.UserID)); err != nil || current == previous {
 		return nil, err
 	}
 	return database.ReadResult(ctx, s.DB, func(tx *database.Tx) (*dto.Snapshot, error) {
 		// Read the cursor again, so that it describes the same state as the sections.
-		current, err := scanCursor(tx.Raw(versionsQuery, userID).Row())
+		current, err := scanCursor(tx.Raw(versionsQuery, caller.UserID).Row())
 		if err != nil {
 			return nil, err
 		}
