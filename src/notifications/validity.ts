@@ -32,7 +32,7 @@ function isMessageVisible(state: RootState, circleId: string, notificationId: st
 
 function matchesState(notification: AppNotification, context: ValidityContext): boolean {
   const { state, reminders, now } = context;
-  const { type, dogId = '', circleId = '', outings = [] } = notification;
+  const { type, dogId = '', circleId = '', outings = [], expiresAt = Infinity } = notification;
   const reminder = reminders.find(({ id }) => id === notification.id);
   const areOutingsOpen = outings.every(
     outing => selectOwnDogState(state, outing.dogId)?.outingId === outing.outingId,
@@ -47,7 +47,7 @@ function matchesState(notification: AppNotification, context: ValidityContext): 
       // The server deletes an expired request, so this reminder outlives its record.
       return reminder
         ? reminder.eventKey === notification.eventKey
-        : selectOwnDogState(state, dogId)?.state === 'inside';
+        : expiresAt > now && selectOwnDogState(state, dogId)?.state === 'inside';
     case 'ownDogOut':
       return areOutingsOpen;
     case 'ownDogIn':
@@ -80,9 +80,6 @@ export function isNotificationValid(
   notification: AppNotification,
   context: ValidityContext,
 ): boolean {
-  if (notification.expiresAt !== undefined && notification.expiresAt <= context.now) {
-    return false;
-  }
   // A push can be newer than a stale snapshot, so only the user's own press contradicts it.
   if (notification.source === 'server' && !selectIsOnline(context.state)) {
     return !hasQueuedBringIn(context.state, notification);
