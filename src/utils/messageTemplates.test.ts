@@ -3,10 +3,10 @@ import { listTemplateMessages } from './messageTemplates';
 test('lists one let-out message per dog and the three fixed messages', () => {
   expect(listTemplateMessages(['Biscuit', 'Olive'], false).map(({ text }) => text)).toEqual([
     'Letting Biscuit out now',
-    'Letting Olive out now',
     'Could you wait 10 minutes?',
     'All clear, dogs are in',
     'Thanks!',
+    'Letting Olive out now',
   ]);
 });
 

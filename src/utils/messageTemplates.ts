@@ -10,15 +10,20 @@ const WAIT_MESSAGE: TemplateMessage = {
   text: 'Could you wait 10 minutes?',
 };
 
-/** A direct message is usually a request to wait, so that template then comes first. */
+/**
+ * A direct message is usually a request to wait, so that template then comes first. Further dogs
+ * come last, so that ten of them do not push the other templates out of reach.
+ */
 export function listTemplateMessages(dogNames: string[], isDirect: boolean): TemplateMessage[] {
   const letOutMessages = Array.from(new Set(dogNames), (name): TemplateMessage => ({
     template: 'lettingOut',
     text: `Letting ${name} out now`,
   }));
+  const leadingMessages = [...letOutMessages.slice(0, 1), WAIT_MESSAGE];
   return [
-    ...(isDirect ? [WAIT_MESSAGE, ...letOutMessages] : [...letOutMessages, WAIT_MESSAGE]),
+    ...(isDirect ? leadingMessages.reverse() : leadingMessages),
     { template: 'allClear', text: 'All clear, dogs are in' },
     { template: 'thanks', text: 'Thanks!' },
+    ...letOutMessages.slice(1),
   ];
 }

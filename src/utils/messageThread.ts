@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import type { Message } from '../types/api';
+import { formatHistoryDate } from './activity';
 
 /**
  * Extends latestMessages with the loadedMessages that precede them. Both are newest first. Without
@@ -15,16 +16,13 @@ export function isFirstOfDay(message: Message, olderMessage: Message | undefined
   return !olderMessage || !dayjs(message.createdAt).isSame(olderMessage.createdAt, 'day');
 }
 
+function toDeviceDate(instant: string | number): string {
+  return dayjs(instant).format('YYYY-MM-DD');
+}
+
 /** Formats the message's day in the device's time zone, relative to now. */
 export function formatMessageDay({ createdAt }: Message, now: number): string {
-  const day = dayjs(createdAt);
-  if (!day.isBefore(now, 'day')) {
-    return 'Today';
-  }
-  if (day.add(1, 'day').isSame(now, 'day')) {
-    return 'Yesterday';
-  }
-  return day.format(day.isSame(now, 'year') ? 'dddd, MMMM D' : 'MMMM D, YYYY');
+  return formatHistoryDate(toDeviceDate(createdAt), toDeviceDate(now));
 }
 
 /** The server erases the sender and the text when the sender's account is deleted. */

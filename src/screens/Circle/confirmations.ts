@@ -10,7 +10,7 @@ function describeDeparture(circle: Circle, householdId: string, neighbors: Neigh
     return 'Yours is the only household here, so the circle and its messages will be deleted.';
   }
   const loss =
-    'Your whole household loses its messages, and its alerts and trigger dogs for neighbors you share no other circle with. You’ll need a code to rejoin.';
+    'Everyone at home will lose this circle’s messages and alerts. Its trigger dogs are unmarked, unless you share another circle. You’ll need a code to rejoin.';
   return circle.organizerHouseholdId === householdId
     ? `${loss} ${successor.name} will become the organizer.`
     : loss;

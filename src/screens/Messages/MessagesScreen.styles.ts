@@ -10,7 +10,8 @@ import {
 
 export const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
-    listContent: { gap: GAP, paddingHorizontal: SCREEN_PADDING, paddingVertical: GAP },
+    listContent: { paddingHorizontal: SCREEN_PADDING, paddingVertical: GAP },
+    listItem: { paddingTop: GAP },
     dayLabel: {
       alignSelf: 'center',
       marginBottom: GAP,
@@ -47,6 +48,8 @@ export const createStyles = (colors: ThemeColors) =>
       backgroundColor: colors.background,
       fontSize: 16,
       color: colors.text,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
     },
     invalidInput: { borderColor: colors.error },
     sendProgress: { width: MIN_TOUCH_TARGET },

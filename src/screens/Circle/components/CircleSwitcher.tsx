@@ -1,11 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Badge } from '../../../components/Badge/Badge';
+import { Footnote } from '../../../components/Footnote/Footnote';
 import { Icon } from '../../../components/Icon/Icon';
 import { InitialAvatar } from '../../../components/InitialAvatar/InitialAvatar';
 import { AddCircleButtons } from '../../../components/JoinCircleCard/AddCircleButtons';
 import { ListCard } from '../../../components/ListCard/ListCard';
 import { Row } from '../../../components/Row/Row';
-import { Text } from '../../../components/Text/Text';
 import { Touchable } from '../../../components/Touchable/Touchable';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectCircles } from '../../../redux/selectors/circles';
@@ -57,9 +57,9 @@ export function CircleSwitcher({ selectedCircleId, onSelect }: CircleSwitcherPro
       {circles.length < MAX_CIRCLE_COUNT ? (
         <AddCircleButtons />
       ) : (
-        <Text variant="caption" color="textMuted">
+        <Footnote>
           {`A household can be in up to ${MAX_CIRCLE_COUNT} circles. Leave one to add another.`}
-        </Text>
+        </Footnote>
       )}
     </>
   );

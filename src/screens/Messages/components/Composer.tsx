@@ -104,11 +104,5 @@ export function Composer({ circle, draft, onSent }: ComposerProps) {
 function OfflineNotice() {
   const lastUpdatedTime = useLastUpdatedTime();
   const status = lastUpdatedTime ? `Offline · Last updated ${lastUpdatedTime}` : 'Offline';
-  return (
-    <Banner
-      tone="neutral"
-      icon={CloudOff}
-      message={`${status}. Reconnect to send; your draft is kept.`}
-    />
-  );
+  return <Banner tone="neutral" icon={CloudOff} message={`${status}. Reconnect to send.`} />;
 }

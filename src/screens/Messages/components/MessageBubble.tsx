@@ -17,6 +17,8 @@ import { selectUserId } from '../../../redux/selectors/session';
 import type { Message } from '../../../types/api';
 import { describeAudience, getMessageContent } from '../../../utils/messageThread';
 
+const BUBBLE_INDENT = 40;
+
 interface MessageBubbleProps {
   message: Message;
   /** The composer's recipient, whose messages need no reply button. */
@@ -97,7 +99,7 @@ const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
     incoming: { alignItems: 'flex-start' },
     outgoing: { alignItems: 'flex-end' },
-    message: { maxWidth: '88%', gap: 4 },
+    message: { maxWidth: '100%', gap: 4 },
     caption: {
       maxWidth: '100%',
       flexDirection: 'row',
@@ -114,11 +116,16 @@ const createStyles = (colors: ThemeColors) =>
       borderRadius: 22,
     },
     incomingBubble: {
+      marginRight: BUBBLE_INDENT,
       borderBottomLeftRadius: 6,
       backgroundColor: colors.surface,
       boxShadow: `0 2px 8px ${colors.shadow}`,
     },
-    outgoingBubble: { borderBottomRightRadius: 6, backgroundColor: colors.primary },
+    outgoingBubble: {
+      marginLeft: BUBBLE_INDENT,
+      borderBottomRightRadius: 6,
+      backgroundColor: colors.primary,
+    },
     erasedText: { fontStyle: 'italic' },
     replyButton: { paddingHorizontal: 8 },
   });

@@ -59,7 +59,7 @@ export const MessageList = memo(
           errorMessage ? <ErrorBanner message={errorMessage} onRetry={reload} /> : loadMoreButton
         }
         renderItem={({ item, index }) => (
-          <View>
+          <View style={styles.listItem}>
             {isFirstOfDay(item, items.at(index + 1)) && <DaySeparator message={item} />}
             <MessageBubble
               message={item}
