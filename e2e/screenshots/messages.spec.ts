@@ -1,0 +1,68 @@
+import { createTestMember, logInAccount } from '../support/accounts';
+import { captureScreen } from '../support/captureScreen';
+import { createThreeHouseholds, openCircleTab, openThread } from '../support/circles';
+import { expect, test, updateDeviceSettings } from '../support/fixtures';
+import { pressButtons } from '../support/householdScreens';
+
+for (const seed of ['street', 'full'] as const) {
+  test.describe(`${seed} seed`, () => {
+    test.use({ serverOptions: { seed } });
+
+    test('thread and recipients', async ({ server, openDevice }) => {
+      const page = await openThread(
+        await openDevice(await logInAccount(server, 'maya@example.com')),
+      );
+      await captureScreen(page, `messages-${seed}`);
+      await pressButtons(page, /^To: /);
+      await captureScreen(page, `messages-${seed}-recipients`);
+    });
+  });
+}
+
+test('thread states', async ({ server, openDevice }) => {
+  const { maya, ada, jo, circle } = await createThreeHouseholds(server);
+  const sam = await createTestMember(jo);
+  await sam.api.createMessage(circle.id, { text: 'Goodbye' });
+  await sam.api.deleteUser();
+  await ada.api.createMessage(circle.id, {
+    text: 'Rex needs five more minutes.',
+    toHouseholdId: maya.household.id,
+  });
+  const page = await openThread(await openDevice(maya));
+  await page.getByRole('textbox').fill('No hurry, we can wait. '.repeat(13));
+  await captureScreen(page, 'messages-too-long');
+  await page.getByRole('textbox').fill('No hurry');
+  await pressButtons(page, /^Ada: /);
+  await captureScreen(page, 'messages-menu');
+  await pressButtons(page, 'Close');
+  await ada.api.removeCircleHousehold(circle.id, ada.household.id);
+  await expect(page.getByText('Choose a recipient')).toBeVisible();
+  await captureScreen(page, 'messages-recipient-left');
+});
+
+test('empty thread while offline', async ({ server, openDevice }) => {
+  const { maya } = await createThreeHouseholds(server);
+  const page = await openThread(await openDevice(maya));
+  await updateDeviceSettings(page, { airplaneMode: true });
+  await captureScreen(page, 'messages-empty-offline');
+});
+
+test('reports', async ({ server, openDevice }) => {
+  const { maya, ada, jo, circle } = await createThreeHouseholds(server);
+  const message = await jo.api.createMessage(circle.id, {
+    text: 'Selling a lawn mower, barely used. Best offer by Sunday.',
+  });
+  await ada.api.reportMessage(message.id);
+  const page = await openCircleTab(await openDevice(maya));
+  await expect(page.getByText('1 reported message')).toBeVisible();
+  await updateDeviceSettings(page, { airplaneMode: true });
+  await pressButtons(page, 'Review');
+  await captureScreen(page, 'reports-error');
+  await updateDeviceSettings(page, { airplaneMode: false });
+  await pressButtons(page, 'Try again');
+  await expect(page.getByText(message.text)).toBeVisible();
+  await captureScreen(page, 'reports');
+  await pressButtons(page, 'Dismiss');
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+  await captureScreen(page, 'reports-empty');
+});
