@@ -6,14 +6,10 @@ import { useNow } from '../../../hooks/useNow';
 import { useTheme } from '../../../hooks/useTheme';
 import type { Dog, DogState } from '../../../types/api';
 import { MINUTE_MS, SECOND_MS } from '../../../utils/duration';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 
-const SIZE = 72;
-const AVATAR_SIZE = 56;
 const STROKE_WIDTH = 5;
-const CENTER = SIZE / 2;
-const RADIUS = (SIZE - STROKE_WIDTH) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const RING = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
+const AVATAR_INSET = 8;
 
 /** The dog's avatar in a ring that closes at the auto-return. "Still out" empties it again. */
 export function AutoReturnRing({ dog, dogState }: { dog: Dog; dogState: DogState }) {
@@ -21,12 +17,17 @@ export function AutoReturnRing({ dog, dogState }: { dog: Dog; dogState: DogState
   const { colors } = useTheme();
   const { formatInstant } = useFormatTime();
   const now = useNow(5 * SECOND_MS);
-  const avatar = <DogAvatar dog={dog} size={AVATAR_SIZE} />;
+  const size = useIsNarrow() ? 56 : 72;
+  const avatar = <DogAvatar dog={dog} size={size - 2 * AVATAR_INSET} />;
   if (!autoReturnAt || !autoReturnMin) {
     return avatar;
   }
+  const center = size / 2;
+  const radius = center - STROKE_WIDTH / 2;
+  const circumference = 2 * Math.PI * radius;
+  const ring = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
   const remainingFraction = (Date.parse(autoReturnAt) - now) / (autoReturnMin * MINUTE_MS);
-  const dashOffset = CIRCUMFERENCE * Math.min(1, Math.max(0, remainingFraction));
+  const dashOffset = circumference * Math.min(1, Math.max(0, remainingFraction));
   return (
     <View
       accessible
@@ -34,15 +35,15 @@ export function AutoReturnRing({ dog, dogState }: { dog: Dog; dogState: DogState
       aria-label={`Marked inside automatically at ${formatInstant(autoReturnAt)}`}
       style={styles.frame}
     >
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
-        <Circle {...RING} stroke={colors.border} />
+      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
+        <Circle {...ring} stroke={colors.border} />
         <Circle
-          {...RING}
+          {...ring}
           stroke={colors.warning}
           strokeLinecap="round"
-          strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
+          strokeDasharray={[circumference, circumference]}
           strokeDashoffset={dashOffset}
-          transform={`rotate(-90 ${CENTER} ${CENTER})`}
+          transform={`rotate(-90 ${center} ${center})`}
         />
       </Svg>
       {avatar}
@@ -51,5 +52,5 @@ export function AutoReturnRing({ dog, dogState }: { dog: Dog; dogState: DogState
 }
 
 const styles = StyleSheet.create({
-  frame: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  frame: { padding: AVATAR_INSET },
 });

@@ -50,7 +50,7 @@ export function DogSummary({ dog, avatar, children }: DogSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: GAP },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   text: { flexShrink: 1 },
   badge: { flexDirection: 'row', marginTop: 4 },
 });

@@ -1,5 +1,5 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
 import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { ElapsedTime } from '../../../components/ElapsedTime/ElapsedTime';
@@ -7,15 +7,14 @@ import { GAP } from '../../../constants/layout';
 import { letDogsOut } from '../../../redux/thunks/stateChanges';
 import type { Dog, DogState } from '../../../types/api';
 import { useDispatchPress } from '../hooks/useDispatchPress';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useTimedSelector } from '../hooks/useTimedSelector';
 import { selectWaitingDogIds } from '../status/selectors';
 import { DogSummary } from './DogSummary';
 
-const MIN_REGULAR_WIDTH = 370;
-
 export function InsideDogContent({ dog, dogState }: { dog: Dog; dogState: DogState }) {
   const dispatchPress = useDispatchPress();
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrow();
   const isWaiting = useTimedSelector((state, now) =>
     selectWaitingDogIds(state, now).includes(dog.id),
   );

@@ -12,6 +12,7 @@ import { selectActiveDogs, selectTriggerLinks } from '../../../redux/selectors/h
 import type { Conflict } from '../../../types/api';
 import { DISTANCE_BAND_LABELS } from '../../../utils/distanceBand';
 import { formatDuration } from '../../../utils/duration';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { createOwnPhrase } from '../status/dogPhrases';
 
 interface NearbyDogRowProps {
@@ -30,6 +31,8 @@ function selectConflictLabel(state: RootState, neighborDogId: string): string {
 }
 
 export const NearbyDogRow = memo(({ dog, hasConflict }: NearbyDogRowProps) => {
+  const isNarrow = useIsNarrow();
+  const details = [dog.householdName, DISTANCE_BAND_LABELS[dog.distanceBand]];
   const label = useAppSelector(state => hasConflict && selectConflictLabel(state, dog.dogId));
   // Offline, the dog may be inside by now, so its time stops at the last sync.
   const offlineSince = useAppSelector(state =>
@@ -40,7 +43,7 @@ export const NearbyDogRow = memo(({ dog, hasConflict }: NearbyDogRowProps) => {
       leading={<DogAvatar dog={dog} />}
       title={dog.dogName}
       badge={label && <Badge label={label} tone="warning" icon={Zap} />}
-      subtitle={`${dog.householdName} · ${DISTANCE_BAND_LABELS[dog.distanceBand]}`}
+      subtitle={details.join(isNarrow ? '\n' : ' · ')}
       trailing={
         <Text variant="rowTitle">
           {offlineSince === null ? (

@@ -1,5 +1,5 @@
 import House from 'lucide-react-native/icons/house';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'react-redux';
 import { Button } from '../../../components/Button/Button';
 import { Text } from '../../../components/Text/Text';
@@ -18,6 +18,9 @@ import { formatTimer, SECOND_MS } from '../../../utils/duration';
 import { useDispatchPress } from '../hooks/useDispatchPress';
 import { AutoReturnRing } from './AutoReturnRing';
 import { DogSummary } from './DogSummary';
+
+/** At the default text size. With less room, the timer wraps below the name. */
+const MIN_SUMMARY_WIDTH = 130;
 
 /** Returns undefined for a user who has left the household. */
 function selectMemberLabel(state: RootState, userId: string | undefined): string | undefined {
@@ -41,6 +44,7 @@ export function OutDogContent({ dog, dogState }: { dog: Dog; dogState: DogState 
   const dispatchPress = useDispatchPress();
   const { formatInstant } = useFormatTime();
   const memberLabel = useAppSelector(state => selectMemberLabel(state, stateChangedBy));
+  const { fontScale } = useWindowDimensions();
   const startTime = formatInstant(stateChangedAt);
 
   function extendOuting() {
@@ -54,9 +58,11 @@ export function OutDogContent({ dog, dogState }: { dog: Dog; dogState: DogState 
   return (
     <>
       <View style={styles.summaryRow}>
-        <DogSummary dog={dog} avatar={<AutoReturnRing dog={dog} dogState={dogState} />}>
-          {memberLabel ? `Out · ${memberLabel}, ${startTime}` : `Out · since ${startTime}`}
-        </DogSummary>
+        <View style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
+          <DogSummary dog={dog} avatar={<AutoReturnRing dog={dog} dogState={dogState} />}>
+            {memberLabel ? `Out · ${memberLabel}, ${startTime}` : `Out · since ${startTime}`}
+          </DogSummary>
+        </View>
         <OutingTimer startedAt={stateChangedAt} />
       </View>
       <View style={styles.buttonRow}>
@@ -81,7 +87,8 @@ export function OutDogContent({ dog, dogState }: { dog: Dog; dogState: DogState 
 }
 
 const styles = StyleSheet.create({
-  summaryRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  summaryRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  summary: { flexGrow: 1, flexShrink: 1 },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   mainButton: { flexGrow: 10 },
   secondaryButton: { flexGrow: 1 },

@@ -1,7 +1,7 @@
 import type { NeighborDogDetails } from '../../../redux/selectors/circles';
 import { findConflicts, type NearbyDog } from '../../../redux/selectors/dogStates';
 import type { ConnectionStatus } from '../../../redux/slices/connectionSlice';
-import type { Conflict, Dog, WaitRequest } from '../../../types/api';
+import type { Conflict, Dog } from '../../../types/api';
 import { DAY_MS, MINUTE_MS } from '../../../utils/duration';
 import { findNeighborTurn, listWaits, type NeighborTurn, type WaitQueue } from './waitQueue';
 
