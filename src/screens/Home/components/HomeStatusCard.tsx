@@ -3,6 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Ear from 'lucide-react-native/icons/ear';
 import Hand from 'lucide-react-native/icons/hand';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import PawPrint from 'lucide-react-native/icons/paw-print';
@@ -28,6 +29,7 @@ const APPEARANCES: Record<Status['kind'], { tone: Tone; icon: LucideIcon }> = {
   waiting: { tone: 'warning', icon: BellRing },
   conflict: { tone: 'warning', icon: Hourglass },
   neighborTurn: { tone: 'warning', icon: Hourglass },
+  reverseOverlap: { tone: 'warning', icon: Ear },
   noNeighborInRange: { tone: 'neutral', icon: UsersRound },
   planSoon: { tone: 'warning', icon: CalendarClock },
   calmOuting: { tone: 'primary', icon: PawPrint },

@@ -7,13 +7,16 @@ import { Row } from '../../../components/Row/Row';
 import { Text } from '../../../components/Text/Text';
 import { useAppSelector } from '../../../redux/hooks';
 import type { RootState } from '../../../redux/rootReducer';
+import { selectLinkedDogNames } from '../../../redux/selectors/circleMembers';
 import { selectIsOffline, selectLastSyncedAt } from '../../../redux/selectors/connection';
-import { selectActiveDogs, selectTriggerLinks } from '../../../redux/selectors/household';
 import type { Conflict } from '../../../types/api';
 import { DISTANCE_BAND_LABELS } from '../../../utils/distanceBand';
 import { formatDuration } from '../../../utils/duration';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { createOwnPhrase } from '../status/dogPhrases';
+
+/** After a longer household name, a line break would split the distance band. */
+const MAX_INLINE_NAME_LENGTH = 16;
 
 interface NearbyDogRowProps {
   dog: Conflict;
@@ -21,17 +24,16 @@ interface NearbyDogRowProps {
 }
 
 function selectConflictLabel(state: RootState, neighborDogId: string): string {
-  const links = selectTriggerLinks(state).filter(link => link.toDogId === neighborDogId);
-  const dogs = selectActiveDogs(state).filter(dog => links.some(link => link.fromDogId === dog.id));
-  if (dogs.length === 0) {
+  const names = selectLinkedDogNames(state, neighborDogId);
+  if (names.length === 0) {
     return 'May bark';
   }
-  const { text, isPlural } = createOwnPhrase(dogs);
+  const { text, isPlural } = createOwnPhrase(names);
   return `${text} ${isPlural ? 'react' : 'reacts'}`;
 }
 
 export const NearbyDogRow = memo(({ dog, hasConflict }: NearbyDogRowProps) => {
-  const isNarrow = useIsNarrow();
+  const hasTwoLines = useIsNarrow() || dog.householdName.length > MAX_INLINE_NAME_LENGTH;
   const details = [dog.householdName, DISTANCE_BAND_LABELS[dog.distanceBand]];
   const label = useAppSelector(state => hasConflict && selectConflictLabel(state, dog.dogId));
   // Offline, the dog may be inside by now, so its time stops at the last sync.
@@ -43,7 +45,7 @@ export const NearbyDogRow = memo(({ dog, hasConflict }: NearbyDogRowProps) => {
       leading={<DogAvatar dog={dog} />}
       title={dog.dogName}
       badge={label && <Badge label={label} tone="warning" icon={Zap} />}
-      subtitle={details.join(isNarrow ? '\n' : ' · ')}
+      subtitle={details.join(hasTwoLines ? '\n' : ' · ')}
       trailing={
         <Text variant="rowTitle">
           {offlineSince === null ? (

@@ -36,7 +36,7 @@ function deriveWith(overrides) {
 describe('priority', () => {
   const pip = createDog({ id: 'pip', name: 'Pip' });
   const causes = [
-    { kind: 'overlap', nearbyDogs: [{ ...nearbyRex, overlapDogIds: ['olive'] }] },
+    { kind: 'overlap', nearbyDogs: [{ ...nearbyRex, conflictingDogIds: ['olive'] }] },
     {
       kind: 'neighborWaiting',
       waitRequests: [createWaitRequest({ dogId: 'rex', blockingDogIds: ['olive'] })],
@@ -45,6 +45,10 @@ describe('priority', () => {
     { kind: 'waiting', waitRequests: [createWaitRequest()] },
     { kind: 'conflict', nearbyDogs: [nearbyRex] },
     { kind: 'neighborTurn', waitRequests: [lunaTurn] },
+    {
+      kind: 'reverseOverlap',
+      nearbyDogs: [{ ...nearbyRex, conflictingDogIds: [], overlapDogIds: ['olive'] }],
+    },
     { kind: 'planSoon', planStarts: [{ dog: rex, startMs: NOW }] },
     { kind: 'calmOuting' },
   ];
@@ -81,9 +85,9 @@ describe('a conflict in the other direction only', () => {
     expect(deriveWith({ nearbyDogs }).kind).toBe('clear');
   });
 
-  test('is an overlap for a dog that is out', () => {
+  test('is a reverse overlap for a dog that is out', () => {
     expect(deriveWith({ nearbyDogs, insideDogs: [], outDogs: [biscuit, olive] })).toMatchObject({
-      kind: 'overlap',
+      kind: 'reverseOverlap',
       ownDogs: [biscuit],
     });
   });
@@ -112,8 +116,10 @@ describe('wait queue', () => {
     expect(deriveWith({ waitRequests: [lunaTurn], insideDogs: [olive] }).kind).toBe('clear');
   });
 
-  test('waits again when an unused turn has passed to a neighbor', () => {
-    expect(deriveWith({ waitRequests: [clearRequest, lunaTurn] })).toMatchObject({
+  test('keeps waiting behind a preceding dog when no dog is out', () => {
+    const waitRequests = [lunaTurn, { ...clearRequest, precedingDogIds: ['luna'] }];
+
+    expect(deriveWith({ waitRequests })).toMatchObject({
       kind: 'waiting',
       precedingDogs: [luna],
     });

@@ -33,11 +33,14 @@ interface LastSync {
   ageDays: number;
 }
 
+/** In a reverseOverlap only the neighbor's dog has a conflict, so the let-out gave no warning. */
+type OverlapKind = 'overlap' | 'reverseOverlap';
+
 /** In every variant, ownDogs are the household's dogs that the status concerns. */
 export type Status =
   | { kind: 'updating'; lastSync?: LastSync }
   | { kind: 'offline'; lastSync?: LastSync; wait?: { ownDogs: Dog[]; expiresAt: string } }
-  | { kind: 'overlap'; ownDogs: Dog[]; neighborDogNames: string[] }
+  | { kind: OverlapKind; ownDogs: Dog[]; neighborDogNames: string[] }
   | { kind: 'neighborWaiting'; ownDogs: Dog[]; neighborDogs: NeighborDogDetails[] }
   | {
       kind: 'ownTurn';
@@ -70,13 +73,14 @@ export type Status =
 export function deriveStatus(input: StatusInput, now: number): Status {
   return (
     findStaleStatus(input, now) ??
-    findOverlapStatus(input) ??
+    findOverlapStatus(input, 'overlap') ??
     findNeighborWaitingStatus(input, now) ??
     // A turn lasts 2 minutes, so it precedes the wait of another own dog.
     findOwnTurnStatus(input, now) ??
     findWaitingStatus(input, now) ??
     findConflictStatus(input, now) ??
     findNeighborTurnStatus(input, now) ??
+    findOverlapStatus(input, 'reverseOverlap') ??
     getConflictFreeStatus(input, now)
   );
 }
@@ -111,16 +115,21 @@ function findStaleStatus(input: StatusInput, now: number): Status | undefined {
   return { kind: 'offline', lastSync, wait };
 }
 
-function findOverlapStatus({ outDogs, nearbyDogs }: StatusInput): Status | undefined {
-  const neighborDogs = nearbyDogs.filter(({ overlapDogIds }) =>
-    outDogs.some(dog => overlapDogIds.includes(dog.id)),
+function findOverlapStatus(
+  { outDogs, nearbyDogs }: StatusInput,
+  kind: OverlapKind,
+): Status | undefined {
+  const getOwnDogIds = (dog: NearbyDog) =>
+    kind === 'overlap' ? dog.conflictingDogIds : dog.overlapDogIds;
+  const neighborDogs = nearbyDogs.filter(nearbyDog =>
+    outDogs.some(dog => getOwnDogIds(nearbyDog).includes(dog.id)),
   );
   if (neighborDogs.length === 0) {
     return undefined;
   }
-  const ownDogIds = neighborDogs.flatMap(dog => dog.overlapDogIds);
+  const ownDogIds = neighborDogs.flatMap(getOwnDogIds);
   return {
-    kind: 'overlap',
+    kind,
     ownDogs: outDogs.filter(dog => ownDogIds.includes(dog.id)),
     neighborDogNames: neighborDogs.map(dog => dog.dogName),
   };

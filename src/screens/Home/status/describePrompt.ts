@@ -47,7 +47,7 @@ function formatConflictMessage({ ownDogs, blockedDogs, expectedReturnMin }: Prom
     ? `Usually back inside in about ${formatCount(expectedReturnMin, 'minute')}.`
     : 'A short wait keeps things calm.';
   return blockedDogs.length < ownDogs.length
-    ? `${advice} This only concerns ${createOwnPhrase(blockedDogs).text}.`
+    ? `${advice} This only concerns ${createOwnPhrase(getNames(blockedDogs)).text}.`
     : advice;
 }
 
@@ -60,5 +60,5 @@ function formatClearedMessage(status: PromptStatus, formatInstant: FormatInstant
     const names = createNeighborPhrase(getNames(neighborDogs)).text;
     return `${names} waited, so it’s their turn until ${formatInstant(turnEndsAt)}.`;
   }
-  return `${createOwnPhrase(status.ownDogs).text} can go out now.`;
+  return `${createOwnPhrase(getNames(status.ownDogs)).text} can go out now.`;
 }

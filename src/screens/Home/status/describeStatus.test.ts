@@ -39,6 +39,11 @@ test.each([
     { kind: 'overlap', ownDogs: [biscuit], neighborDogNames: ['Rex', 'Luna'] },
   ],
   [
+    'Moose is out too',
+    'Keep an ear out in case Biscuit barks.',
+    { kind: 'reverseOverlap', ownDogs: [biscuit], neighborDogNames: ['Moose'] },
+  ],
+  [
     'Rex is waiting',
     'The Okafors will hear as soon as Biscuit is in.',
     { kind: 'neighborWaiting', ownDogs: [biscuit], neighborDogs: [rex] },

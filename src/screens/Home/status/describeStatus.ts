@@ -19,10 +19,8 @@ export function describeStatus(status: Status, formatInstant: FormatInstant): De
     case 'offline':
       return describeOffline(status, formatInstant);
     case 'overlap':
-      return {
-        title: `${createNeighborPhrase(status.neighborDogNames).withVerb} out too`,
-        message: `Bringing ${createOwnPhrase(status.ownDogs).text} in would help keep things calm.`,
-      };
+    case 'reverseOverlap':
+      return describeOverlap(status);
     case 'neighborWaiting':
       return describeNeighborWaiting(status);
     case 'ownTurn':
@@ -53,7 +51,7 @@ export function describeStatus(status: Status, formatInstant: FormatInstant): De
       };
     case 'calmOuting':
       return {
-        title: `${createOwnPhrase(status.ownDogs).withVerb} out`,
+        title: `${createOwnPhrase(getNames(status.ownDogs)).withVerb} out`,
         message: status.plan
           ? `All calm. ${formatPlan(status.plan, formatInstant)}`
           : 'All calm, and nobody is waiting.',
@@ -91,11 +89,22 @@ function describeOffline(status: StatusOf<'offline'>, formatInstant: FormatInsta
   if (!status.wait) {
     return { title, message: 'You’re offline, so we can’t tell who is out. Your taps are saved.' };
   }
-  const ownDogs = createOwnPhrase(status.wait.ownDogs);
+  const ownDogs = createOwnPhrase(getNames(status.wait.ownDogs));
   const time = formatInstant(status.wait.expiresAt);
   return {
     title,
     message: `${ownDogs.withVerb} waiting. You’re offline, so check back at ${time}.`,
+  };
+}
+
+function describeOverlap(status: StatusOf<'overlap' | 'reverseOverlap'>): Description {
+  const { text, isPlural } = createOwnPhrase(getNames(status.ownDogs));
+  return {
+    title: `${createNeighborPhrase(status.neighborDogNames).withVerb} out too`,
+    message:
+      status.kind === 'overlap'
+        ? `Bringing ${text} in would help keep things calm.`
+        : `Keep an ear out in case ${text} ${isPlural ? 'bark' : 'barks'}.`,
   };
 }
 
@@ -105,12 +114,12 @@ function describeNeighborWaiting(status: StatusOf<'neighborWaiting'>): Descripti
   const recipients = isOneHousehold ? householdName : 'Your neighbors';
   return {
     title: `${createNeighborPhrase(getNames(status.neighborDogs)).withVerb} waiting`,
-    message: `${recipients} will hear as soon as ${createOwnPhrase(status.ownDogs).withVerb} in.`,
+    message: `${recipients} will hear as soon as ${createOwnPhrase(getNames(status.ownDogs)).withVerb} in.`,
   };
 }
 
 function describeOwnTurn(status: StatusOf<'ownTurn'>, formatInstant: FormatInstant): Description {
-  const ownDogs = createOwnPhrase(status.ownDogs);
+  const ownDogs = createOwnPhrase(getNames(status.ownDogs));
   const title = status.isOtherDogBlocked ? `All clear for ${ownDogs.text}` : 'All clear';
   if (status.isUnconfirmed) {
     return { title, message: 'The other dog is probably inside, but nobody confirmed it.' };
@@ -122,7 +131,7 @@ function describeOwnTurn(status: StatusOf<'ownTurn'>, formatInstant: FormatInsta
 }
 
 function describeWaiting(status: StatusOf<'waiting'>, formatInstant: FormatInstant): Description {
-  const ownDogs = createOwnPhrase(status.ownDogs);
+  const ownDogs = createOwnPhrase(getNames(status.ownDogs));
   const fallback = `or check back at ${formatInstant(status.expiresAt)}`;
   if (status.precedingDogs.length > 0) {
     const precedingDogs = createNeighborPhrase(getNames(status.precedingDogs));
@@ -145,7 +154,7 @@ function describeConflict(status: StatusOf<'conflict'>): Description {
     sentences.push(`Usually back inside in about ${status.expectedReturnMin} min.`);
   }
   if (!status.concernsAllDogs) {
-    sentences.push(`Best for ${createOwnPhrase(status.ownDogs).text} to wait.`);
+    sentences.push(`Best for ${createOwnPhrase(getNames(status.ownDogs)).text} to wait.`);
   }
   return { title, message: sentences.join(' ') || 'A short wait keeps things calm.' };
 }

@@ -28,6 +28,6 @@ export function createNeighborPhrase(names: string[]): DogPhrase {
 }
 
 /** "Biscuit", "Biscuit and Olive" or "5 of your dogs". */
-export function createOwnPhrase(dogs: { name: string }[]): DogPhrase {
-  return createPhrase(getNames(dogs), `${dogs.length} of your dogs`);
+export function createOwnPhrase(names: string[]): DogPhrase {
+  return createPhrase(names, `${names.length} of your dogs`);
 }

@@ -53,20 +53,14 @@ export function listWaits(queue: WaitQueue, ownDogs: Dog[], now: number): Wait[]
     if (!dog || Date.parse(request.expiresAt) <= now) {
       return [];
     }
-    const hasTurn = getTurnEndMs(request) > now;
-    // An unused turn passes to a later request, whose dog is then ahead of this one.
-    const neighborTurn = hasTurn ? undefined : findNeighborTurn(queue, [dog], now);
     const blockingDogs = getDogs(request.blockingDogIds);
-    const precedingDogs = [
-      ...(neighborTurn?.neighborDogs ?? []),
-      ...getDogs(request.precedingDogIds),
-    ];
+    const precedingDogs = getDogs(request.precedingDogIds);
     return {
       dog,
       blockingDogs,
       precedingDogs,
-      isClear: blockingDogs.length === 0 && (hasTurn || precedingDogs.length === 0),
-      turnEndsAt: hasTurn ? request.turnEndsAt : undefined,
+      isClear: blockingDogs.length === 0 && precedingDogs.length === 0,
+      turnEndsAt: getTurnEndMs(request) > now ? request.turnEndsAt : undefined,
       expiresAt: request.expiresAt,
       clearedBy: request.clearedBy,
     };
