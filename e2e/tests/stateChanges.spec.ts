@@ -1,10 +1,5 @@
 import type { Page } from '@playwright/test';
-import {
-  createLinkedNeighbors,
-  createTestHousehold,
-  createTestMember,
-  letDogOut,
-} from '../support/accounts';
+import { createLinkedNeighbors, createTestMember, letDogOut } from '../support/accounts';
 import { expect, test, updateDeviceSettings } from '../support/fixtures';
 import { getDogCard, getStatusCard, pressButton } from '../support/home';
 
@@ -36,7 +31,7 @@ test('acceptance 2: a let-out starts at 0:00 and reaches a second member', async
   server,
   openDevice,
 }) => {
-  const maya = await createTestHousehold(server);
+  const { maya } = await createLinkedNeighbors(server);
   const samPage = await openDevice(await createTestMember(maya));
   const mayaPage = await openDevice(maya);
   await expect(getDogCard(samPage, 'Biscuit')).toContainText('Inside');
@@ -55,7 +50,7 @@ test('acceptance 6: a dog returns automatically after autoReturnMin', async ({
   openDevice,
   advanceClock,
 }) => {
-  const maya = await createTestHousehold(server);
+  const { maya } = await createLinkedNeighbors(server);
   await maya.api.updateUser({ autoReturnMin: 10 });
   const page = await openDevice(maya);
   const acknowledgement = page.waitForResponse(STATE_CHANGE_URL);
@@ -73,7 +68,7 @@ test('acceptance 8: an offline bring-in is pending, then ends the outing at the 
   openDevice,
   advanceClock,
 }) => {
-  const maya = await createTestHousehold(server);
+  const { maya } = await createLinkedNeighbors(server);
   await letDogOut(maya, maya.dogs.Biscuit.id);
   const page = await openDevice(maya);
   await expect(getDogCard(page, 'Biscuit')).toContainText('Out');
@@ -99,7 +94,7 @@ test('acceptance 12: two simultaneous bring-ins end one outing without an error'
   server,
   openDevice,
 }) => {
-  const maya = await createTestHousehold(server);
+  const { maya } = await createLinkedNeighbors(server);
   await letDogOut(maya, maya.dogs.Biscuit.id);
   await server.advanceClock(60);
   const pages = [await openDevice(maya), await openDevice(await createTestMember(maya))];
@@ -120,7 +115,7 @@ test('acceptance 12: two simultaneous bring-ins end one outing without an error'
 });
 
 test('a press changes the card while its request is held', async ({ server, openDevice }) => {
-  const maya = await createTestHousehold(server);
+  const { maya } = await createLinkedNeighbors(server);
   const page = await openDevice(maya);
   await holdStateChanges(page);
 
