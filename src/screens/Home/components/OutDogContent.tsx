@@ -20,7 +20,8 @@ import { AutoReturnRing } from './AutoReturnRing';
 import { DogSummary } from './DogSummary';
 
 /** At the default text size. With less room, the timer wraps below the name. */
-const MIN_SUMMARY_WIDTH = 130;
+const MIN_SUMMARY_WIDTHS = { shortName: 130, longName: 210 };
+const MAX_SHORT_NAME_LENGTH = 7;
 
 /** Returns undefined for a user who has left the household. */
 function selectMemberLabel(state: RootState, userId: string | undefined): string | undefined {
@@ -45,6 +46,7 @@ export function OutDogContent({ dog, dogState }: { dog: Dog; dogState: DogState 
   const { formatInstant } = useFormatTime();
   const memberLabel = useAppSelector(state => selectMemberLabel(state, stateChangedBy));
   const { fontScale } = useWindowDimensions();
+  const nameSize = dog.name.length > MAX_SHORT_NAME_LENGTH ? 'longName' : 'shortName';
   const startTime = formatInstant(stateChangedAt);
 
   function extendOuting() {
@@ -58,7 +60,7 @@ export function OutDogContent({ dog, dogState }: { dog: Dog; dogState: DogState 
   return (
     <>
       <View style={styles.summaryRow}>
-        <View style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
+        <View style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTHS[nameSize] * fontScale }]}>
           <DogSummary dog={dog} avatar={<AutoReturnRing dog={dog} dogState={dogState} />}>
             {memberLabel ? `Out · ${memberLabel}, ${startTime}` : `Out · since ${startTime}`}
           </DogSummary>
@@ -87,7 +89,13 @@ export function OutDogContent({ dog, dogState }: { dog: Dog; dogState: DogState 
 }
 
 const styles = StyleSheet.create({
-  summaryRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  summaryRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+  },
   summary: { flexGrow: 1, flexShrink: 1 },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   mainButton: { flexGrow: 10 },
