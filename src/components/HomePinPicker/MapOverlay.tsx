@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { LIGHT_COLORS } from '../../constants/colors';
-import { CARD_PADDING } from '../../constants/layout';
+import { GAP } from '../../constants/layout';
 import { MAP_COLORS } from '../../constants/map';
 import { computeScaleBar } from '../../utils/mapScale';
 import { Text } from '../Text/Text';
@@ -55,7 +55,16 @@ export function MapOverlay({ metersPerPoint }: { metersPerPoint: number }) {
 const styles = StyleSheet.create({
   overlay: { pointerEvents: 'none' },
   pin: { position: 'absolute', left: '50%', bottom: '50%', marginLeft: -PIN_WIDTH / 2 },
-  scale: { position: 'absolute', right: CARD_PADDING, bottom: CARD_PADDING, alignItems: 'center' },
+  scale: {
+    position: 'absolute',
+    right: GAP,
+    bottom: GAP,
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: 4,
+    borderRadius: 10,
+    backgroundColor: MAP_COLORS.labelHalo,
+  },
   scaleLabel: { color: MAP_COLORS.label },
   scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: MAP_COLORS.label },
 });

@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     backgroundColor: MAP_COLORS.land,
   },
-  zoomButtons: { position: 'absolute', right: GAP, bottom: 50, gap: 8, pointerEvents: 'box-none' },
+  zoomButtons: { position: 'absolute', right: GAP, bottom: 54, gap: 8, pointerEvents: 'box-none' },
 });

@@ -2,14 +2,17 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../hooks/usePlatform';
 import { formatCoordinates, getPinStatus, type HomePin } from '../../utils/homePin';
 import { Banner } from '../Banner/Banner';
+import { Icon } from '../Icon/Icon';
+import { Text } from '../Text/Text';
 
 /** Says where the pin is, or why it cannot be confirmed. */
 export function PinStatusBanner({ pin }: { pin: HomePin }) {
   const { MapView, links } = usePlatform();
-  const alternative = MapView ? 'move the map to your home' : 'paste coordinates';
+  const alternative = MapView ? 'move the map' : 'paste coordinates';
   switch (getPinStatus(pin)) {
     case 'unplaced':
       return (
@@ -38,11 +41,17 @@ export function PinStatusBanner({ pin }: { pin: HomePin }) {
       );
     case 'valid':
       return (
-        <Banner
-          tone="primary"
-          icon={CircleCheck}
-          message={`Pin at ${formatCoordinates(pin.camera.center)}`}
-        />
+        <View style={styles.confirmation}>
+          <Icon icon={CircleCheck} color="primary" size={18} />
+          <Text aria-live="polite" variant="label" color="primary" style={styles.coordinates}>
+            Pin at {formatCoordinates(pin.camera.center)}
+          </Text>
+        </View>
       );
   }
 }
+
+const styles = StyleSheet.create({
+  confirmation: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  coordinates: { flexShrink: 1 },
+});
