@@ -34,6 +34,10 @@ func startServer(t *testing.T, environment map[string]string) string {
 		_, err := io.ReadAll(logReader)
 		assert.NoError(t, err)
 	})
+	return readLoggedAddress(t, logReader)
+}
+
+func readLoggedAddress(t *testing.T, logReader io.Reader) string {
 	var entry struct{ Address string }
 	require.NoError(t, json.NewDecoder(logReader).Decode(&entry))
 	return entry.Address
