@@ -3,6 +3,7 @@ import { FlatList } from 'react-native';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
 import { StackHeader } from '../../components/Header/StackHeader';
+import { HomeTimeBanner } from '../../components/HomeTimeBanner/HomeTimeBanner';
 import { OfflineBanner } from '../../components/OfflineBanner/OfflineBanner';
 import { Screen } from '../../components/Screen/Screen';
 import { useScreenContentStyle } from '../../components/Screen/useScreenContentStyle';
@@ -66,6 +67,7 @@ export function ActivityScreen({ navigation }: RootScreenProps<'Activity'>) {
         ListHeaderComponent={
           <>
             <OfflineBanner />
+            <HomeTimeBanner />
             <ErrorBanner message={summary.errorMessage} onRetry={reloadAll} />
             {isEmpty ? (
               <EmptyState

@@ -51,25 +51,19 @@ export function ChangePasswordScreen() {
         Saving a password signs you out on your other devices. You stay signed in here.
       </Text>
       {hasPassword && (
-        <>
-          <TextField
-            control={control}
-            name="currentPassword"
-            rules={CURRENT_PASSWORD_RULES}
-            label="Current password"
-            secureTextEntry
-            autoCapitalize="none"
-            autoCorrect={false}
-            autoComplete="current-password"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('newPassword')}
-          />
-          <Footnote>
-            Can’t remember it? Sign out and tap “Forgot it?”. We’ll e-mail you a code to set a new
-            one.
-          </Footnote>
-        </>
+        <TextField
+          control={control}
+          name="currentPassword"
+          rules={CURRENT_PASSWORD_RULES}
+          label="Current password"
+          secureTextEntry
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="current-password"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('newPassword')}
+        />
       )}
       <TextField
         control={control}
@@ -84,6 +78,12 @@ export function ChangePasswordScreen() {
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
+      {hasPassword && (
+        <Footnote>
+          Can’t remember it? Sign out and tap “Forgot it?”. We’ll e-mail you a code to set a new
+          one.
+        </Footnote>
+      )}
       {discardSheet}
     </Screen>
   );

@@ -58,7 +58,7 @@ export function ProfileScreen() {
       <SectionHeader title="Sign-in" variant="overline" />
       {user && (
         <ListCard>
-          <Row icon={Mail} title={user.email} subtitle="Neighbors never see your e-mail address" />
+          <Row icon={Mail} title={user.email} subtitle="Neighbors never see this" />
         </ListCard>
       )}
       {discardSheet}

@@ -1,5 +1,5 @@
 import Zap from 'lucide-react-native/icons/zap';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../../components/Badge/Badge';
 import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { Row } from '../../../components/Row/Row';
@@ -11,7 +11,11 @@ import type { Outing } from '../../../types/api';
 import { formatOutingDuration } from '../../../utils/activity';
 import { convertInstantToWallClock } from '../../../utils/timeZone';
 
+/** Below this window width, at the default text size, the badge wraps with the title. */
+const MIN_TRAILING_BADGE_WIDTH = 360;
+
 export function OutingRow({ outing }: { outing: Outing }) {
+  const { width, fontScale } = useWindowDimensions();
   const { formatWallClockTime } = useFormatTime();
   const timeZone = useAppSelector(selectHouseholdTimeZone);
   const dog = useAppSelector(state => selectDog(state, outing.dogId));
@@ -26,13 +30,16 @@ export function OutingRow({ outing }: { outing: Outing }) {
     ? `${startTime}–${formatTime(outing.endedAt)}`
     : `Since ${startTime}`;
   const detail = outing.endReason === 'auto' ? 'auto-return' : member?.displayName;
+  const isWindowWide = width / fontScale >= MIN_TRAILING_BADGE_WIDTH;
+  const badge = <OutcomeBadge outing={outing} />;
   return (
     <View accessible>
       <Row
         leading={<DogAvatar dog={dog} size={44} />}
         title={`${dog.name} · ${formatOutingDuration(outing)}`}
         subtitle={detail ? `${timeRange} · ${detail}` : timeRange}
-        trailing={<OutcomeBadge outing={outing} />}
+        badge={!isWindowWide && badge}
+        trailing={isWindowWide && badge}
       />
     </View>
   );

@@ -18,7 +18,7 @@ export function ArchiveButton({ dog, onArchived }: { dog: Dog; onArchived(): voi
       {isConfirming && (
         <ConfirmSheet
           title={`Archive ${dog.name}?`}
-          message={`${dog.name} disappears from Home and from your circles, along with any plans and trigger dogs, and a running outing ends. You can restore ${dog.name} from Household.`}
+          message={`This ends any outing, and hides ${dog.name} and their plans from Home, Schedule and your neighbors. You can restore them from Household.`}
           confirmLabel="Archive"
           isDestructive
           onConfirm={api => api.updateDog(dog.id, { archived: true })}

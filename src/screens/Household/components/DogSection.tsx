@@ -54,7 +54,7 @@ function DogRow({ dog }: { dog: Dog }) {
       leading={<DogAvatar dog={dog} size={52} />}
       title={dog.name}
       subtitle={dog.notes}
-      trailing={<Badge label={label} tone={tone} />}
+      badge={<Badge label={`${label} reactivity`} tone={tone} />}
       accessibilityLabel={`${dog.name}, ${dog.reactivity} reactivity. ${dog.notes}`.trim()}
       onPress={() => navigation.navigate('DogEditor', { dogId: dog.id })}
     />

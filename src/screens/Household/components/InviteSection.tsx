@@ -17,7 +17,7 @@ export function InviteSection({ household }: { household: Household }) {
     );
   }
   if (!isAdmin) {
-    return <Footnote>To add someone at home, ask your admin for the invite code.</Footnote>;
+    return <Footnote>To add someone, ask your admin for the code.</Footnote>;
   }
   return <InviteCard kind="household" group={household} />;
 }

@@ -15,13 +15,19 @@ export function QuietHoursRow({ user }: { user: User }) {
   const { formatWallClockTime } = useFormatTime();
   const [isOpen, setIsOpen] = useState(false);
   const { quietStart, quietEnd } = user;
-  const value =
+  const timeRange =
     quietStart && quietEnd
       ? `${formatWallClockTime(quietStart)}–${formatWallClockTime(quietEnd)}`
-      : 'Off';
+      : undefined;
   return (
     <>
-      <Row icon={Moon} title="Quiet hours" value={value} onPress={() => setIsOpen(true)} />
+      <Row
+        icon={Moon}
+        title="Quiet hours"
+        subtitle={timeRange}
+        value={timeRange ? 'On' : 'Off'}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <QuietHoursSheet user={user} onClose={() => setIsOpen(false)} />}
     </>
   );
