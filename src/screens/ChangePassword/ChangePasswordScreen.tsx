@@ -80,8 +80,8 @@ export function ChangePasswordScreen() {
       />
       {hasPassword && (
         <Footnote>
-          Can’t remember it? Sign out and tap “Forgot it?”. We’ll e-mail you a code to set a new
-          one.
+          Can’t remember your current password? Sign out and tap “Forgot it?”. We’ll e-mail you a
+          code to set a new one.
         </Footnote>
       )}
       {discardSheet}
