@@ -19,7 +19,7 @@ export type RootStackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Activity: undefined;
-  AddCircle: { mode: 'create' | 'join'; code?: string };
+  AddCircle: { mode: 'create' | 'join' };
   ChangePassword: undefined;
   DogEditor: { dogId?: string } | undefined;
   HouseholdEditor: undefined;

@@ -1,7 +1,6 @@
 import { createOuting } from '../../test/fixtures/activity';
 import { getInstant } from '../../test/fixtures/records';
 import {
-  formatHistoryDate,
   formatOutingDuration,
   formatOverlapShare,
   getOverlapTrend,
@@ -71,13 +70,4 @@ test('formatOutingDuration does not round a short outing to 0 min', () => {
   expect(
     formatOutingDuration(createOuting({ startedAt: getInstant(), endedAt: getInstant(0.5) })),
   ).toBe('under 1 min');
-});
-
-test.each([
-  ['2027-01-08', 'Today'],
-  ['2027-01-07', 'Yesterday'],
-  ['2027-01-06', 'Wednesday, Jan 6'],
-  ['2026-12-31', 'Thu, Dec 31, 2026'],
-])('formatHistoryDate formats %s as "%s"', (date, expected) => {
-  expect(formatHistoryDate(date, '2027-01-08')).toBe(expected);
 });

@@ -1,6 +1,4 @@
-import dayjs from 'dayjs';
 import type { Outing, OutingCounts } from '../types/api';
-import { addDays } from './calendarDate';
 import { formatDuration, MINUTE_MS, SECOND_MS } from './duration';
 import { formatCount } from './text';
 import { convertInstantToWallClock } from './timeZone';
@@ -78,14 +76,4 @@ export function groupOutingsByDay(outings: Outing[], timeZone: string): OutingDa
     }
   }
   return [...days.values()];
-}
-
-export function formatHistoryDate(date: string, today: string): string {
-  if (date === today) {
-    return 'Today';
-  }
-  if (date === addDays(today, -1)) {
-    return 'Yesterday';
-  }
-  return dayjs(date).format(dayjs(date).isSame(today, 'year') ? 'dddd, MMM D' : 'ddd, MMM D, YYYY');
 }

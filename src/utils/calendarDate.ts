@@ -35,3 +35,13 @@ export function formatLongDate(date: string): string {
 export function formatShortDate(date: string): string {
   return dayjs(date).format('ddd, MMM D');
 }
+
+export function formatHistoryDate(date: string, today: string): string {
+  if (date === today) {
+    return 'Today';
+  }
+  if (date === addDays(today, -1)) {
+    return 'Yesterday';
+  }
+  return dayjs(date).format(dayjs(date).isSame(today, 'year') ? 'dddd, MMM D' : 'ddd, MMM D, YYYY');
+}

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { Message } from '../types/api';
-import { formatHistoryDate } from './activity';
+import { formatHistoryDate } from './calendarDate';
 
 /**
  * Extends latestMessages with the loadedMessages that precede them. Both are newest first. Without

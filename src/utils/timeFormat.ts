@@ -6,7 +6,7 @@ export function formatWallClockTime(time: string, uses24HourClock: boolean): str
   const hour = Number(hourText);
   return uses24HourClock
     ? `${hour}:${minuteText}`
-    : `${hour % 12 || 12}:${minuteText} ${hour < 12 ? 'AM' : 'PM'}`;
+    : `${hour % 12 || 12}:${minuteText}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 /** Formats an RFC 3339 instant or epoch milliseconds in the device's time zone. */

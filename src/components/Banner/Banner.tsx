@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   },
   summary: {
     flexGrow: 1,
-    flexBasis: 150,
+    flexBasis: 190,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -3,8 +3,8 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectConflictLabel } from '../../redux/selectors/conflictLabel';
 import { Badge } from '../Badge/Badge';
 
-/** Renders nothing when no own dog has a conflict with the neighbor's dog. */
+/** Says why a neighbor's dog conflicts with an own dog. */
 export function ConflictBadge({ neighborDogId }: { neighborDogId: string }) {
   const label = useAppSelector(state => selectConflictLabel(state, neighborDogId));
-  return label ? <Badge tone="warning" icon={Zap} label={label} /> : null;
+  return <Badge tone="warning" icon={Zap} label={label} />;
 }

@@ -1,12 +1,17 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '../ConfirmSheet/ConfirmSheet';
 
 interface DiscardGuard {
   /** Render this in the screen. */
   discardSheet: ReactNode;
-  /** Goes back without asking, for use after a save. */
-  leaveScreen(): void;
+  /** Leaves without asking, for use after a save. action defaults to going back. */
+  leaveScreen(action?: NavigationAction): void;
 }
 
 /** Asks before a back button or gesture discards a form's unsaved changes. */
@@ -24,9 +29,12 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   });
 
   return {
-    leaveScreen() {
-      isLeaving.current = true;
-      navigation.goBack();
+    leaveScreen(action = CommonActions.goBack()) {
+      // The user may have left during a slow save.
+      if (navigation.isFocused()) {
+        isLeaving.current = true;
+        navigation.dispatch(action);
+      }
     },
     discardSheet: blockedAction && (
       <ConfirmSheet

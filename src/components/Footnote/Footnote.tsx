@@ -1,14 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 
 /** Explains the adjacent card or field. */
-export function Footnote({ children }: PropsWithChildren) {
+export function Footnote({ icon, children }: PropsWithChildren<{ icon?: LucideIcon }>) {
   return (
-    <Text variant="caption" color="textMuted" style={styles.footnote}>
-      {children}
-    </Text>
+    <View style={styles.footnote}>
+      {icon && <Icon icon={icon} color="textMuted" size={17} />}
+      <Text variant="caption" color="textMuted" style={styles.text}>
+        {children}
+      </Text>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ footnote: { paddingHorizontal: 4 } });
+const styles = StyleSheet.create({
+  footnote: { flexDirection: 'row', gap: 8, paddingHorizontal: 4 },
+  text: { flex: 1 },
+});

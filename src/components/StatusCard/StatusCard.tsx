@@ -46,7 +46,8 @@ export function StatusCard({ tone, icon, title, message, children }: StatusCardP
 
 const styles = StyleSheet.create({
   card: { gap: GAP, padding: 18, borderRadius: RADIUS.statusCard },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  // minHeight fits a two-line message, so that the buttons below stay still when it changes.
+  summary: { minHeight: 66, flexDirection: 'row', alignItems: 'center', gap: GAP },
   iconRing: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill, opacity: 0.18 },
   iconCircle: { margin: 6, padding: 12, borderRadius: RADIUS.pill },
   text: { flex: 1, gap: 2 },

@@ -1,11 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { Note } from '../Note/Note';
+import { Footnote } from '../Footnote/Footnote';
 
 export function TriggerPrivacyNote() {
   return (
-    <Note
-      icon={Lock}
-      text="Neighbors never see your list. A marked dog’s household only sees “May bark” beside your dog, so they get a heads-up too."
-    />
+    <Footnote icon={Lock}>
+      Neighbors never see your list. A marked dog’s household only sees “May bark” beside your dog,
+      so they get a heads-up too.
+    </Footnote>
   );
 }

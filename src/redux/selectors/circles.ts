@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Circle, DistanceBand, Neighbor, NeighborDog } from '../../types/api';
-import { compareDistanceBands } from '../../utils/distanceBand';
+import { compareDistanceBands, isInRange } from '../../utils/distanceBand';
 import { shareResults } from '../../utils/structuralSharing';
 import type { RootState } from '../rootReducer';
 import { EMPTY_ARRAY } from './empty';
@@ -46,3 +46,6 @@ export const selectNeighborDogsById = createSelector(
   (dogs): Partial<Record<string, NeighborDogDetails>> =>
     Object.fromEntries(dogs.map(dog => [dog.id, dog])),
 );
+
+export const selectHasNeighborDogInRange = (state: RootState) =>
+  selectNeighborDogs(state).some(dog => isInRange(dog.distanceBand));

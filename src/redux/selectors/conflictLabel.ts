@@ -1,25 +1,13 @@
-import { joinNames } from '../../utils/text';
+import { createOwnPhrase } from '../../utils/dogPhrases';
 import type { RootState } from '../rootReducer';
-import { selectNeighborDogsById } from './circles';
-import { selectActiveDogs, selectTriggerLinks } from './household';
+import { selectLinkedDogNames } from './circleMembers';
 
 /** Only an own trigger link names a dog; any other conflict reads "May bark". */
-export function selectConflictLabel(state: RootState, neighborDogId: string): string | undefined {
-  if (!selectNeighborDogsById(state)[neighborDogId]?.conflictingDogIds.length) {
-    return undefined;
+export function selectConflictLabel(state: RootState, conflictingDogId: string): string {
+  const names = selectLinkedDogNames(state, conflictingDogId);
+  if (names.length === 0) {
+    return 'May bark';
   }
-  const links = selectTriggerLinks(state).filter(link => link.toDogId === neighborDogId);
-  const names = selectActiveDogs(state)
-    .filter(dog => links.some(link => link.fromDogId === dog.id))
-    .map(dog => dog.name);
-  switch (names.length) {
-    case 0:
-      return 'May bark';
-    case 1:
-      return `${names[0]} reacts`;
-    case 2:
-      return `${joinNames(names)} react`;
-    default:
-      return `${names.length} of your dogs react`;
-  }
+  const { text, isPlural } = createOwnPhrase(names);
+  return `${text} ${isPlural ? 'react' : 'reacts'}`;
 }

@@ -1,6 +1,5 @@
-import { isInRange } from '../../utils/distanceBand';
 import type { RootState } from '../rootReducer';
-import { selectCircles, selectNeighborDogs } from './circles';
+import { selectCircles, selectHasNeighborDogInRange } from './circles';
 import { selectActiveDogs, selectHousehold, selectUser } from './household';
 
 export const ONBOARDING_STEPS = ['name', 'household', 'circle'] as const;
@@ -23,5 +22,4 @@ export function selectFirstIncompleteStep(state: RootState): OnboardingStep | nu
 }
 
 export const selectShouldOfferTriggerSetup = (state: RootState) =>
-  selectActiveDogs(state).length > 0 &&
-  selectNeighborDogs(state).some(dog => isInRange(dog.distanceBand));
+  selectActiveDogs(state).length > 0 && selectHasNeighborDogInRange(state);

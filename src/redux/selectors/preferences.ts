@@ -7,6 +7,3 @@ export const selectPendingInvitation = (state: RootState) =>
 
 export const selectHasSeenNotificationExplainer = (state: RootState) =>
   state.preferences.device.hasSeenNotificationExplainer;
-
-export const selectHasSkippedCircleStep = (state: RootState) =>
-  state.preferences.account.hasSkippedCircleStep;

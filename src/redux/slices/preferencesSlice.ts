@@ -19,11 +19,12 @@ export interface PreferencesState {
     pendingInvitation: Invitation | null;
     hasSeenNotificationExplainer: boolean;
   };
-  /** Cleared when the user changes. The records are keyed by circleId. */
+  /** Cleared when the user changes. */
   account: {
     selectedCircleId: string | null;
-    hasSkippedCircleStep: boolean;
+    /** Keyed by circleId. */
     readMarkers: Partial<Record<string, ReadMarker>>;
+    /** Keyed by getDraftKey. */
     messageDrafts: Partial<Record<string, string>>;
   };
 }
@@ -32,7 +33,6 @@ const initialState: PreferencesState = {
   device: { appearance: 'system', pendingInvitation: null, hasSeenNotificationExplainer: false },
   account: {
     selectedCircleId: null,
-    hasSkippedCircleStep: false,
     readMarkers: {},
     messageDrafts: {},
   },
@@ -57,9 +57,6 @@ export const preferencesSlice = createSlice({
     circleSelected({ account }, action: PayloadAction<string>) {
       account.selectedCircleId = action.payload;
     },
-    circleStepSkipped({ account }) {
-      account.hasSkippedCircleStep = true;
-    },
     /** Marks the message, and every older one in its circle, as read. */
     messageRead({ account }, action: PayloadAction<Message>) {
       const { id, circleId, createdAt } = action.payload;
@@ -68,8 +65,8 @@ export const preferencesSlice = createSlice({
         account.readMarkers[circleId] = { id, createdAt };
       }
     },
-    messageDraftChanged({ account }, action: PayloadAction<{ circleId: string; text: string }>) {
-      account.messageDrafts[action.payload.circleId] = action.payload.text;
+    messageDraftChanged({ account }, action: PayloadAction<{ draftKey: string; text: string }>) {
+      account.messageDrafts[action.payload.draftKey] = action.payload.text;
     },
   },
   extraReducers: builder => {
@@ -91,7 +88,6 @@ export const {
   invitationCleared,
   notificationExplainerSeen,
   circleSelected,
-  circleStepSkipped,
   messageRead,
   messageDraftChanged,
 } = preferencesSlice.actions;

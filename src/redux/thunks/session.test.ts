@@ -154,7 +154,7 @@ describe('sign-out', () => {
   test('clears the cache, the queue and the drafts while offline', async () => {
     const fixture = await createTestRuntime({ isOffline: true });
     fixture.store.dispatch(letDogsOut(['biscuit']));
-    fixture.store.dispatch(messageDraftChanged({ circleId: 'alder-street', text: 'Hello' }));
+    fixture.store.dispatch(messageDraftChanged({ draftKey: 'alder-street', text: 'Hello' }));
 
     await fixture.store.dispatch(signOut());
 

@@ -1,15 +1,13 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { StackActions } from '@react-navigation/native';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDiscardGuard } from '../../components/DiscardGuard/useDiscardGuard';
 import { useWrite } from '../../hooks/useWrite';
 import { useAppSelector } from '../../redux/hooks';
-import type { RootState } from '../../redux/rootReducer';
-import { selectNeighborDogs } from '../../redux/selectors/circles';
+import { selectHasNeighborDogInRange } from '../../redux/selectors/circles';
 import { selectDogs } from '../../redux/selectors/household';
 import type { Api } from '../../services/api';
 import type { Dog } from '../../types/api';
-import { isInRange } from '../../utils/distanceBand';
 import {
   createNewDogValues,
   findDogChanges,
@@ -18,29 +16,17 @@ import {
 } from '../../utils/dogForm';
 import { generateId } from '../../utils/id';
 
-const selectHasNeighborDogInRange = (state: RootState) =>
-  selectNeighborDogs(state).some(dog => isInRange(dog.distanceBand));
-
 /** Holds and saves the form of dog, or of a new dog when dog is undefined. */
 export function useDogForm(dog: Dog | undefined) {
-  const navigation = useNavigation();
   const householdDogs = useAppSelector(selectDogs);
   const hasNeighborDogInRange = useAppSelector(selectHasNeighborDogInRange);
   const [dogId] = useState(() => dog?.id ?? generateId());
   const [initialValues] = useState(() =>
     dog ? normalizeDogValues(dog) : createNewDogValues(householdDogs),
   );
-  const [isTriggerSetupDue, setIsTriggerSetupDue] = useState(false);
   const { control, handleSubmit, formState } = useForm({ defaultValues: initialValues });
-  const { discardSheet, leaveScreen } = useDiscardGuard(formState.isDirty && !isTriggerSetupDue);
+  const { discardSheet, leaveScreen } = useDiscardGuard(formState.isDirty);
   const { runWrite, isBusy, errorMessage } = useWrite();
-
-  // Navigating in an effect lets the discard guard turn off first.
-  useEffect(() => {
-    if (isTriggerSetupDue) {
-      navigation.dispatch(StackActions.replace('TriggerSetup', { dogId }));
-    }
-  }, [dogId, isTriggerSetupDue, navigation]);
 
   async function saveDog(api: Api, values: DogFormValues) {
     // After a lost response, a repeated create returns the values of the first attempt.
@@ -59,7 +45,7 @@ export function useDogForm(dog: Dog | undefined) {
       return;
     }
     if (!dog && hasNeighborDogInRange) {
-      setIsTriggerSetupDue(true);
+      leaveScreen(StackActions.replace('TriggerSetup', { dogId }));
     } else {
       leaveScreen();
     }

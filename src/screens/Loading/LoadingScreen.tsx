@@ -6,7 +6,7 @@ import { useWrite } from '../../hooks/useWrite';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectIsOffline } from '../../redux/selectors/connection';
 import { refreshSnapshot } from '../../redux/thunks/sync';
-import { SignOutButton } from '../Settings/components/SignOutButton';
+import { SignOutButton } from '../../components/SignOutButton/SignOutButton';
 import { styles } from './LoadingScreen.styles';
 
 /** Home's header, status card and two dog cards. */

@@ -17,7 +17,7 @@ export interface Draft {
 }
 
 function createDraftAction(circleId: string, recipientId: string | undefined, text: string) {
-  return messageDraftChanged({ circleId: getDraftKey(circleId, recipientId), text });
+  return messageDraftChanged({ draftKey: getDraftKey(circleId, recipientId), text });
 }
 
 /** Holds the unsent message in the store, so that it survives a restart. */

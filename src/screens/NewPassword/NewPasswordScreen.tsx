@@ -12,7 +12,7 @@ import { useWrite } from '../../hooks/useWrite';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPasswordPrompt } from '../../redux/selectors/session';
 import { passwordPromptDismissed } from '../../redux/slices/sessionSlice';
-import { SignOutButton } from '../Settings/components/SignOutButton';
+import { SignOutButton } from '../../components/SignOutButton/SignOutButton';
 import { styles } from './NewPasswordScreen.styles';
 
 const RESET_MESSAGE = 'You’re signed in. A new password signs your other phones out.';

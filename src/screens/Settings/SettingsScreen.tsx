@@ -14,7 +14,7 @@ import { AppearanceRow } from './components/AppearanceRow';
 import { AutoReturnRow } from './components/AutoReturnRow';
 import { DeleteAccountButton } from './components/DeleteAccountButton';
 import { NotificationSection } from './components/NotificationSection';
-import { SignOutButton } from './components/SignOutButton';
+import { SignOutButton } from '../../components/SignOutButton/SignOutButton';
 import { styles } from './SettingsScreen.styles';
 
 export function SettingsScreen() {

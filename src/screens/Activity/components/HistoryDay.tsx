@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { ListCard } from '../../../components/ListCard/ListCard';
 import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
 import { GAP } from '../../../constants/layout';
-import { formatHistoryDate, type OutingDay } from '../../../utils/activity';
+import type { OutingDay } from '../../../utils/activity';
+import { formatHistoryDate } from '../../../utils/calendarDate';
 import { OutingRow } from './OutingRow';
 
 export const HistoryDay = memo(({ day, today }: { day: OutingDay; today: string }) => (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Banner } from '../../../components/Banner/Banner';
 import { EmptyState } from '../../../components/EmptyState/EmptyState';
 import { InviteCard } from '../../../components/InviteCard/InviteCard';
-import { Note } from '../../../components/Note/Note';
+import { Footnote } from '../../../components/Footnote/Footnote';
 import { OfflineBanner } from '../../../components/OfflineBanner/OfflineBanner';
 import { useStyles } from '../../../hooks/useTheme';
 import { useAppSelector } from '../../../redux/hooks';
@@ -47,7 +47,7 @@ function NeighborsHint({ neighbors }: { neighbors: Neighbor[] }) {
     );
   }
   if (neighbors.some(neighbor => isInRange(neighbor.distanceBand))) {
-    return <Note icon={Zap} text="Tap a dog to mark “My dog reacts to this dog”." />;
+    return <Footnote icon={Zap}>Tap a dog to mark “My dog reacts to this dog”.</Footnote>;
   }
   const advice = isAdmin
     ? 'Is your home pin right?'

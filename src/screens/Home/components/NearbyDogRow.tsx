@@ -1,19 +1,15 @@
-import Zap from 'lucide-react-native/icons/zap';
 import { memo } from 'react';
-import { Badge } from '../../../components/Badge/Badge';
+import { ConflictBadge } from '../../../components/ConflictBadge/ConflictBadge';
 import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { ElapsedTime } from '../../../components/ElapsedTime/ElapsedTime';
 import { Row } from '../../../components/Row/Row';
 import { Text } from '../../../components/Text/Text';
 import { useAppSelector } from '../../../redux/hooks';
-import type { RootState } from '../../../redux/rootReducer';
-import { selectLinkedDogNames } from '../../../redux/selectors/circleMembers';
 import { selectIsOffline, selectLastSyncedAt } from '../../../redux/selectors/connection';
 import type { Conflict } from '../../../types/api';
 import { DISTANCE_BAND_LABELS } from '../../../utils/distanceBand';
 import { formatDuration } from '../../../utils/duration';
 import { useIsNarrow } from '../hooks/useIsNarrow';
-import { createOwnPhrase } from '../status/dogPhrases';
 
 /** After a longer household name, a line break would split the distance band. */
 const MAX_INLINE_NAME_LENGTH = 16;
@@ -23,19 +19,9 @@ interface NearbyDogRowProps {
   hasConflict: boolean;
 }
 
-function selectConflictLabel(state: RootState, neighborDogId: string): string {
-  const names = selectLinkedDogNames(state, neighborDogId);
-  if (names.length === 0) {
-    return 'May bark';
-  }
-  const { text, isPlural } = createOwnPhrase(names);
-  return `${text} ${isPlural ? 'react' : 'reacts'}`;
-}
-
 export const NearbyDogRow = memo(({ dog, hasConflict }: NearbyDogRowProps) => {
   const hasTwoLines = useIsNarrow() || dog.householdName.length > MAX_INLINE_NAME_LENGTH;
   const details = [dog.householdName, DISTANCE_BAND_LABELS[dog.distanceBand]];
-  const label = useAppSelector(state => hasConflict && selectConflictLabel(state, dog.dogId));
   // Offline, the dog may be inside by now, so its time stops at the last sync.
   const offlineSince = useAppSelector(state =>
     selectIsOffline(state) ? selectLastSyncedAt(state) : null,
@@ -44,7 +30,7 @@ export const NearbyDogRow = memo(({ dog, hasConflict }: NearbyDogRowProps) => {
     <Row
       leading={<DogAvatar dog={dog} />}
       title={dog.dogName}
-      badge={label && <Badge label={label} tone="warning" icon={Zap} />}
+      badge={hasConflict && <ConflictBadge neighborDogId={dog.dogId} />}
       subtitle={details.join(hasTwoLines ? '\n' : ' · ')}
       trailing={
         <Text variant="rowTitle">

@@ -2,7 +2,7 @@ import type { ConnectionStatus } from '../../../redux/slices/connectionSlice';
 import type { Dog } from '../../../types/api';
 import { formatCount } from '../../../utils/text';
 import type { Description, FormatInstant } from './describeStatus';
-import { createNeighborPhrase, createOwnPhrase, getNames } from './dogPhrases';
+import { createNeighborPhrase, createOwnPhrase, getNames } from '../../../utils/dogPhrases';
 import type { NeighborTurn } from './waitQueue';
 
 export interface PromptStatus {

@@ -1,6 +1,6 @@
 import { formatCount } from '../../../utils/text';
 import type { PlanStart, Status } from './deriveStatus';
-import { createNeighborPhrase, createOwnPhrase, getNames } from './dogPhrases';
+import { createNeighborPhrase, createOwnPhrase, getNames } from '../../../utils/dogPhrases';
 
 export interface Description {
   title: string;

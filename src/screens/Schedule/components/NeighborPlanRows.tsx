@@ -17,7 +17,7 @@ export function NeighborPlanRows({ entry }: { entry: NeighborEntry }) {
       <Row
         leading={<DogAvatar dog={dog} />}
         title={dog.name}
-        badge={<ConflictBadge neighborDogId={dog.id} />}
+        badge={dog.conflictingDogIds.length > 0 && <ConflictBadge neighborDogId={dog.id} />}
         subtitle={`${dog.householdName} · ${DISTANCE_BAND_LABELS[dog.distanceBand]}`}
       />
       <Row icon={Clock} title="Time" value={formatInterval(entry)} />

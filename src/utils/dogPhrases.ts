@@ -1,4 +1,4 @@
-import { joinNames } from '../../../utils/text';
+import { joinNames } from './text';
 
 /** The longest list of names that leaves a title on one or two lines. */
 const MAX_NAMES_LENGTH = 18;

@@ -1,11 +1,11 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
-import { Button } from '../../../components/Button/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet/ConfirmSheet';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectQueueEntries } from '../../../redux/selectors/queue';
-import { signOut } from '../../../redux/thunks/session';
-import { formatCount } from '../../../utils/text';
+import { Button } from '../Button/Button';
+import { ConfirmSheet } from '../ConfirmSheet/ConfirmSheet';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectQueueEntries } from '../../redux/selectors/queue';
+import { signOut } from '../../redux/thunks/session';
+import { formatCount } from '../../utils/text';
 
 export function SignOutButton() {
   const dispatch = useAppDispatch();
