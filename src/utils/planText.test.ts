@@ -4,8 +4,8 @@ const createPlans = names => names.map(name => ({ dog: { id: name, name } }));
 
 test.each([
   ['08:10', '08:25', true, '8:10–8:25'],
-  ['08:10', '08:25', false, '8:10–8:25 AM'],
-  ['11:50', '12:10', false, '11:50 AM–12:10 PM'],
+  ['08:10', '08:25', false, '8:10–8:25\u00a0AM'],
+  ['11:50', '12:10', false, '11:50\u00a0AM–12:10\u00a0PM'],
 ])('formats %s to %s with uses24HourClock %s', (startTime, endTime, uses24HourClock, expected) => {
   expect(formatTimeRange(startTime, endTime, uses24HourClock)).toBe(expected);
 });

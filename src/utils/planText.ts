@@ -22,8 +22,8 @@ export function formatTimeRange(
   const [startText, endText] = [startTime, endTime].map(time =>
     formatWallClockTime(time, uses24HourClock),
   );
-  const [startDigits, startPeriod] = startText.split(' ');
-  const [, endPeriod] = endText.split(' ');
+  const [startDigits, startPeriod] = startText.split(/\s/);
+  const [, endPeriod] = endText.split(/\s/);
   return `${startPeriod === endPeriod ? startDigits : startText}–${endText}`;
 }
 

@@ -25,3 +25,8 @@ body,
   font-weight: 800;
   text-align: center;
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -4,6 +4,3 @@ export const selectAppearance = (state: RootState) => state.preferences.device.a
 
 export const selectPendingInvitation = (state: RootState) =>
   state.preferences.device.pendingInvitation;
-
-export const selectHasSeenNotificationExplainer = (state: RootState) =>
-  state.preferences.device.hasSeenNotificationExplainer;

@@ -17,7 +17,6 @@ export interface PreferencesState {
   device: {
     appearance: Appearance;
     pendingInvitation: Invitation | null;
-    hasSeenNotificationExplainer: boolean;
   };
   /** Cleared when the user changes. */
   account: {
@@ -30,7 +29,7 @@ export interface PreferencesState {
 }
 
 const initialState: PreferencesState = {
-  device: { appearance: 'system', pendingInvitation: null, hasSeenNotificationExplainer: false },
+  device: { appearance: 'system', pendingInvitation: null },
   account: {
     selectedCircleId: null,
     readMarkers: {},
@@ -50,9 +49,6 @@ export const preferencesSlice = createSlice({
     },
     invitationCleared({ device }) {
       device.pendingInvitation = null;
-    },
-    notificationExplainerSeen({ device }) {
-      device.hasSeenNotificationExplainer = true;
     },
     circleSelected({ account }, action: PayloadAction<string>) {
       account.selectedCircleId = action.payload;
@@ -86,7 +82,6 @@ export const {
   appearanceChanged,
   invitationReceived,
   invitationCleared,
-  notificationExplainerSeen,
   circleSelected,
   messageRead,
   messageDraftChanged,

@@ -23,7 +23,10 @@ export function EntryRow({ entry, onPress }: EntryRowProps) {
         entry.conflictLevel === 'overlap' ? (
           <Badge tone="warning" icon={Zap} label="Overlaps" />
         ) : (
-          neighborDog && neighborDog.conflictingDogIds.length > 0 && <ConflictBadge neighborDogId={neighborDog.id} />
+          neighborDog &&
+          neighborDog.conflictingDogIds.length > 0 && (
+            <ConflictBadge neighborDogId={neighborDog.id} />
+          )
         )
       }
       onPress={onPress}
