@@ -81,7 +81,7 @@ export async function sendQueueEntry(
     }
     const { code, dogState, conflicts } = error.problem;
     if (code === 'state_conflict') {
-      return entryAcknowledged({ entry, cursorAtSend, dogState });
+      return entryAcknowledged({ entry, cursorAtSend, isStale: true, dogState });
     }
     if (code === 'overlap' && conflicts && entry.kind === 'letOut') {
       return overlapReported({ entry, conflicts });

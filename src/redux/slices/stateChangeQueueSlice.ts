@@ -14,6 +14,8 @@ export interface ConflictPrompt {
 export interface Acknowledgement {
   entry: QueueEntry;
   cursorAtSend: string | null;
+  /** The server answered state_conflict, so entry changed nothing. */
+  isStale?: boolean;
   dogState?: DogState;
   waitRequest?: WaitRequest;
 }
@@ -41,6 +43,20 @@ function removeEntry(
   state.entries = state.entries.filter(({ id }) => id !== payload.entry.id);
 }
 
+/** Points the extensions of an outing that was never created at the dog's open one, or removes them. */
+function retargetExtensions(
+  entries: QueueEntry[],
+  staleOutingId: string,
+  openOutingId: string | undefined,
+): QueueEntry[] {
+  return entries.flatMap(entry => {
+    if (entry.kind !== 'extendOuting' || entry.outingId !== staleOutingId) {
+      return [entry];
+    }
+    return openOutingId ? [{ ...entry, outingId: openOutingId }] : [];
+  });
+}
+
 /** Keeps the identity of an empty array, so that an idle poll changes nothing. */
 function clearUnsyncedConflicts(state: StateChangeQueueState) {
   state.unsyncedConflicts.length = 0;
@@ -66,7 +82,11 @@ export const stateChangeQueueSlice = createSlice({
       }
     },
     entryAcknowledged(state, action: PayloadAction<Acknowledgement>) {
+      const { entry, isStale, dogState } = action.payload;
       removeEntry(state, action);
+      if (isStale && entry.kind === 'letOut') {
+        state.entries = retargetExtensions(state.entries, entry.outingId, dogState?.outingId);
+      }
     },
     entryDropped(state, action: PayloadAction<{ entry: QueueEntry; noticeText?: string }>) {
       removeEntry(state, action);
