@@ -72,11 +72,11 @@ export function createFaultyNetwork() {
     startFaults() {
       isReliable = false;
     },
-    /** Also delivers everything that is still held. */
+    /** Also delivers everything that is still held, newest first, so that it arrives out of order. */
     async stopFaults() {
       isReliable = true;
       while (exchanges.length > 0) {
-        await applyEvent('deliver', 0);
+        await applyEvent('deliver', exchanges.length - 1);
       }
     },
   };

@@ -6,6 +6,7 @@ import { signInWithPassword } from '../../../src/redux/thunks/session';
 import { refreshSnapshot } from '../../../src/redux/thunks/sync';
 import { createRuntime } from '../../../src/runtime/createRuntime';
 import {
+  createFakeConnectivity,
   createFakePlatform,
   createMemoryStorage,
   createMemoryTokenStore,
@@ -19,23 +20,36 @@ export type SimulatedClient = Awaited<ReturnType<typeof createSimulatedClient>>;
 /** Runs the app's real runtime without a UI, signed in to account and synced. */
 export async function createSimulatedClient(account: Account, network: FaultyNetwork) {
   const tokenStore = createMemoryTokenStore();
+  const connectivity = createFakeConnectivity();
   const enqueuedEntries = new Map<string, QueueEntry>();
   const errors = new Set<unknown>();
   let storage = createMemoryStorage();
   let socket: NodeWebSocket | undefined;
+  let isConnected = true;
+
+  function closeSocketIfDisconnected() {
+    if (!isConnected) {
+      socket?.terminate();
+    }
+  }
 
   async function launchRuntime() {
     const platform = createFakePlatform({
       apiUrl: account.server.url,
       storage,
       tokenStore,
+      connectivity,
       locale: { getTimeZone: () => TIME_ZONE, uses24HourClock: () => true },
       crashReporter: { setUserId() {}, reportError: error => errors.add(error) },
     });
     const launched = createRuntime(platform, {
-      httpAdapter: network.httpAdapter,
+      httpAdapter: config =>
+        isConnected
+          ? network.httpAdapter(config)
+          : Promise.reject(new Error('isConnected is false')),
       createWebSocket(url) {
         socket = new NodeWebSocket(url);
+        closeSocketIfDisconnected();
         return socket as unknown as WebSocket;
       },
     });
@@ -61,6 +75,11 @@ export async function createSimulatedClient(account: Account, network: FaultyNet
     /** Returns the crash reports, and the notices of dropped queue entries. */
     listErrors: () => [...errors],
     dropSocket: () => socket?.terminate(),
+    setConnected(value: boolean) {
+      isConnected = value;
+      closeSocketIfDisconnected();
+      connectivity.setConnected(value);
+    },
     async restartApp() {
       runtime.dispose();
       // The copy keeps the disposed runtime from writing, as a killed process cannot.

@@ -31,11 +31,12 @@ const WEIGHTED_STEPS: [weight: number, runStep: (input: StepInput) => unknown][]
   [4, ({ network, choice }) => network.applyEvent('drop', choice)],
   [4, ({ network, choice }) => network.applyEvent('duplicate', choice)],
   [4, ({ network, choice }) => network.applyEvent('timeOut', choice)],
-  [6, pressMainButton],
+  [8, pressMainButton],
   [1, pressSecondaryButton],
   [6, retryQueue],
   [2, ({ client }) => client.restartApp()],
   [1, ({ client }) => client.dropSocket()],
+  [3, ({ client, choice }) => client.setConnected(choice % 2 === 0)],
   [2, ({ advanceClock, choice }) => advanceClock(choice % 40)],
 ];
 
@@ -73,7 +74,10 @@ function retryQueue({ client }: StepInput) {
   client.getStore().dispatch(drainQueue());
 }
 
-/** seed fixes the steps. The timing of socket frames and of the app's timers still varies. */
+/**
+ * Runs stepCount steps on the faulty network, then makes it reliable. seed fixes the steps, but
+ * the timing of socket frames and of the app's timers still varies.
+ */
 export async function runRandomSteps(simulation: Simulation, seed: number, stepCount: number) {
   const stepArbitrary = fc.record({
     runStep: fc.oneof(
@@ -83,9 +87,12 @@ export async function runRandomSteps(simulation: Simulation, seed: number, stepC
     choice: fc.nat(),
   });
   const steps = fc.sample(stepArbitrary, { seed, numRuns: stepCount, unbiased: true });
+  simulation.network.startFaults();
   for (const { runStep, client, choice } of steps) {
     await runStep({ ...simulation, client, choice });
     // Runs the promise callbacks by which the app reacts to the step.
     await setImmediate();
   }
+  simulation.clients.forEach(client => client.setConnected(true));
+  await simulation.network.stopFaults();
 }
