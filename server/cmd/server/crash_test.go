@@ -18,6 +18,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"yardlight/server/internal/app"
+	"yardlight/server/internal/database"
 	"yardlight/server/internal/dto"
 	"yardlight/server/test/testserver"
 )
@@ -49,6 +50,17 @@ func TestKilledServerLosesNoAcknowledgedStateChange(t *testing.T) {
 		process, address = startServerProcess(t, environment)
 		verifyDatabase(t, environment["DATABASE_PATH"], writers)
 	}
+}
+
+// A killed process leaves its writes in the kernel's cache, so only this setting covers a power failure.
+func TestEveryCommitIsSyncedToDisk(t *testing.T) {
+	t.Parallel()
+	const synchronousFull = 2
+	var synchronous int
+
+	testserver.New(t).Write(func(tx *database.Tx) error { return tx.Raw("PRAGMA synchronous").Scan(&synchronous).Error })
+
+	assert.Equal(t, synchronousFull, synchronous)
 }
 
 // stateWriter lets one dog out and brings it in, in turn. Like the app, it repeats a request
