@@ -10,7 +10,7 @@ import (
 // Backup writes a consistent copy of the database at sourcePath, which may be in use, to a new
 // file at destinationPath that only its owner can read.
 func Backup(ctx context.Context, sourcePath, destinationPath string) (err error) {
-	source, err := openPool(sourcePath, readerOptions, 1)
+	source, err := openPool(sourcePath, OpenReaders)
 	if err != nil {
 		return fmt.Errorf("open source %s: %w", sourcePath, err)
 	}

@@ -10,6 +10,7 @@ import (
 	"runtime"
 
 	"github.com/jonboulle/clockwork"
+	"github.com/mattn/go-sqlite3"
 	"github.com/pressly/goose/v3"
 	"gorm.io/driver/sqlite"
 	"gorm.io/gorm"
@@ -19,16 +20,26 @@ import (
 )
 
 const (
+	driverName    = "yardlight-sqlite"
 	commonOptions = "_foreign_keys=on&_busy_timeout=10000&_stmt_cache_size=256"
-	writerOptions = commonOptions + "&_journal_mode=WAL&_synchronous=FULL&_txlock=immediate&_secure_delete=on"
+	writerOptions = commonOptions + "&_journal_mode=WAL&_synchronous=FULL&_txlock=immediate&_secure_delete=on&_cache_size=-65536"
 	readerOptions = commonOptions + "&mode=ro"
 )
 
+func init() {
+	sql.Register(driverName, &sqlite3.SQLiteDriver{ConnectHook: func(conn *sqlite3.SQLiteConn) error {
+		// This keeps the journal of a savepoint out of temporary files. It has no connection option.
+		_, err := conn.Exec("PRAGMA temp_store = MEMORY", nil)
+		return err
+	}})
+}
+
 // DB runs transactions on one SQLite file.
 type DB struct {
-	writer connectionPool
-	reader connectionPool
-	clock  clockwork.Clock
+	writer    connectionPool
+	reader    connectionPool
+	committer groupCommitter
+	clock     clockwork.Clock
 }
 
 type connectionPool struct {
@@ -38,18 +49,18 @@ type connectionPool struct {
 
 // Open opens or creates the database at path and applies pending migrations.
 func Open(ctx context.Context, path string, clock clockwork.Clock) (*DB, error) {
-	writer, err := openPool(path, writerOptions, 1)
+	writer, err := openPool(path, OpenWriter)
 	if err != nil {
 		return nil, fmt.Errorf("open writer on %s: %w", path, err)
 	}
 	if err := applyMigrations(ctx, writer.sqlDB); err != nil {
 		return nil, errors.Join(fmt.Errorf("migrate %s: %w", path, err), writer.sqlDB.Close())
 	}
-	reader, err := openPool(path, readerOptions, 2*runtime.GOMAXPROCS(0))
+	reader, err := openPool(path, OpenReaders)
 	if err != nil {
 		return nil, errors.Join(fmt.Errorf("open readers on %s: %w", path, err), writer.sqlDB.Close())
 	}
-	return &DB{writer: writer, reader: reader, clock: clock}, nil
+	return &DB{writer: writer, reader: reader, committer: groupCommitter{gormDB: writer.gormDB}, clock: clock}, nil
 }
 
 // Close closes the writer last, so that it checkpoints the write-ahead log.
@@ -57,19 +68,37 @@ func (db *DB) Close() error {
 	return errors.Join(db.reader.sqlDB.Close(), db.writer.sqlDB.Close())
 }
 
-func openPool(path, options string, connectionCount int) (connectionPool, error) {
-	// GORM's logger prints query parameters, which include coordinates and message text.
-	config := &gorm.Config{Logger: logger.Discard, SkipDefaultTransaction: true, TranslateError: true}
-	gormDB, err := gorm.Open(sqlite.Open("file:"+url.PathEscape(path)+"?"+options), config)
+// OpenWriter opens the one connection that writes to the database at path.
+func OpenWriter(path string) (*sql.DB, error) {
+	return openConnections(path, writerOptions, 1)
+}
+
+// OpenReaders opens a pool of read-only connections to the database at path.
+func OpenReaders(path string) (*sql.DB, error) {
+	return openConnections(path, readerOptions, 2*runtime.GOMAXPROCS(0))
+}
+
+func openConnections(path, options string, connectionCount int) (*sql.DB, error) {
+	sqlDB, err := sql.Open(driverName, "file:"+url.PathEscape(path)+"?"+options)
 	if err != nil {
-		return connectionPool{}, err
-	}
-	sqlDB, err := gormDB.DB()
-	if err != nil {
-		return connectionPool{}, err
+		return nil, err
 	}
 	sqlDB.SetMaxOpenConns(connectionCount)
 	sqlDB.SetMaxIdleConns(connectionCount)
+	return sqlDB, nil
+}
+
+func openPool(path string, open func(path string) (*sql.DB, error)) (connectionPool, error) {
+	sqlDB, err := open(path)
+	if err != nil {
+		return connectionPool{}, err
+	}
+	// GORM's logger prints query parameters, which include coordinates and message text.
+	config := &gorm.Config{Logger: logger.Discard, SkipDefaultTransaction: true, TranslateError: true}
+	gormDB, err := gorm.Open(dialector{sqlite.Dialector{Conn: sqlDB}}, config)
+	if err != nil {
+		return connectionPool{}, errors.Join(err, sqlDB.Close())
+	}
 	return connectionPool{sqlDB: sqlDB, gormDB: gormDB}, nil
 }
 

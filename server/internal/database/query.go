@@ -11,8 +11,14 @@ import (
 )
 
 // QueryRow runs one read without GORM or a transaction, for queries that every request makes.
+// In a join, write each parameter as "+?", like dialector.BindVarTo.
 func (db *DB) QueryRow(ctx context.Context, query string, args ...any) *sql.Row {
 	return db.reader.sqlDB.QueryRowContext(ctx, query, args...)
+}
+
+// QueryRow is DB.QueryRow within the transaction.
+func (tx *Tx) QueryRow(query string, args ...any) *sql.Row {
+	return tx.Statement.ConnPool.QueryRowContext(tx.Statement.Context, query, args...)
 }
 
 // CheckHealth returns an error unless a table can be read.

@@ -21,14 +21,29 @@ func (tx *Tx) AfterCommit(callback func()) {
 	tx.afterCommit = append(tx.afterCommit, callback)
 }
 
-// Write runs body in a write transaction. Write transactions run one at a time.
+// Write runs body atomically, and returns once its changes are on disk. Bodies run one at a time.
 func (db *DB) Write(ctx context.Context, body func(tx *Tx) error) error {
-	return db.runTransaction(ctx, db.writer, body)
+	// Cancellation must not interrupt a body, since that rolls back the other writes of its batch.
+	if err := ctx.Err(); err != nil {
+		return err
+	}
+	var tx *Tx
+	err := db.committer.write(func(gormTx *gorm.DB) error {
+		tx = db.newTx(gormTx)
+		return body(tx)
+	})
+	if err != nil {
+		return err
+	}
+	for _, callback := range tx.afterCommit {
+		callback()
+	}
+	return nil
 }
 
 // Read runs body in a read-only transaction, which sees one consistent state and never waits for a write.
 func (db *DB) Read(ctx context.Context, body func(tx *Tx) error) error {
-	return db.runTransaction(ctx, db.reader, body)
+	return db.reader.gormDB.WithContext(ctx).Transaction(func(gormTx *gorm.DB) error { return body(db.newTx(gormTx)) })
 }
 
 // WriteResult is DB.Write for a body that returns a value.
@@ -49,18 +64,7 @@ func ReadResult[T any](ctx context.Context, db *DB, body func(tx *Tx) (T, error)
 	return result, err
 }
 
-func (db *DB) runTransaction(ctx context.Context, pool connectionPool, body func(tx *Tx) error) error {
-	var tx *Tx
-	err := pool.gormDB.WithContext(ctx).Transaction(func(gormTx *gorm.DB) error {
-		// JavaScript dates have millisecond precision.
-		tx = &Tx{DB: gormTx, Now: db.clock.Now().UTC().Truncate(time.Millisecond)}
-		return body(tx)
-	})
-	if err != nil {
-		return err
-	}
-	for _, callback := range tx.afterCommit {
-		callback()
-	}
-	return nil
+func (db *DB) newTx(gormTx *gorm.DB) *Tx {
+	// JavaScript dates have millisecond precision.
+	return &Tx{DB: gormTx, Now: db.clock.Now().UTC().Truncate(time.Millisecond)}
 }
