@@ -90,6 +90,7 @@ func NewServer(dependencies Dependencies, trustedProxies []string) *fiber.App {
 			StackTraceHandler: func(_ *fiber.Ctx, value any) { h.logPanic(value) },
 		}),
 		rejectContentEncoding,
+		compressResponse,
 	)
 	h.registerRoutes(server)
 	return server
