@@ -64,7 +64,11 @@ func New(ctx context.Context, options Options) (*App, error) {
 		return nil, err
 	}
 	hub := realtime.NewHub()
-	versions := syncversion.NewReplacer(hub.SignalUsers)
+	cursors := new(snapshot.CursorCache)
+	versions := syncversion.NewReplacer(func(userIDs []string) {
+		cursors.Delete(userIDs...)
+		hub.SignalUsers(userIDs)
+	})
 	notifications := notification.NewService(db, versions, options.NewPushSender(hub), options.Logger)
 	hub.OnConnect, hub.OnAcknowledge = notifications.RequestReplay, notifications.Acknowledge
 	authService := &auth.Service{
@@ -109,7 +113,7 @@ func New(ctx context.Context, options Options) (*App, error) {
 		Plans:         &plan.Service{DB: db, Versions: versions, Notifications: notifications},
 		Messages:      messages,
 		Notifications: notifications,
-		Snapshots:     &snapshot.Service{DB: db, Households: households, Circles: circles},
+		Snapshots:     &snapshot.Service{DB: db, Households: households, Circles: circles, Cursors: cursors},
 	}
 	return &App{Dependencies: dependencies, HTTP: api.NewServer(dependencies, options.TrustedProxies)}, nil
 }

@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 
+	"yardlight/server/internal/cache"
 	"yardlight/server/internal/database"
 	"yardlight/server/internal/mail"
 	"yardlight/server/internal/model"
@@ -42,6 +43,8 @@ type Service struct {
 	Clock         clockwork.Clock
 	Logger        *slog.Logger
 	JWTSecret     []byte
+
+	sessionsByID cache.Cache[string, model.Session]
 }
 
 // DeleteCredentials revokes every session of user and deletes the pending code.
@@ -52,8 +55,9 @@ func (s *Service) DeleteCredentials(tx *database.Tx, user model.User) error {
 	return s.revokeSessions(tx, "user_id = ?", user.ID)
 }
 
-// DeleteExpired deletes expired codes and sessions.
+// DeleteExpired deletes expired codes and sessions, and frees the cached sessions.
 func (s *Service) DeleteExpired(tx *database.Tx) error {
+	s.sessionsByID.Clear()
 	if err := tx.Delete(&model.EmailCode{}, "expires_at <= ?", tx.Now).Error; err != nil {
 		return fmt.Errorf("delete expired codes: %w", err)
 	}

@@ -32,26 +32,19 @@ func (s *Service) Authenticate(ctx context.Context, token string) (authorization
 	if err != nil {
 		return authorization.Caller{}, problem.New(problem.Unauthenticated)
 	}
-
-	caller := authorization.Caller{SessionID: claims.ID}
-	var lastUsedAt time.Time
-	err = s.DB.QueryRow(ctx, "SELECT user_id, last_used_at FROM sessions WHERE id = ?", caller.SessionID).
-		Scan(&caller.UserID, &lastUsedAt)
-	if errors.Is(err, sql.ErrNoRows) {
-		return authorization.Caller{}, problem.New(problem.Unauthenticated)
-	}
+	session, err := s.sessionsByID.Get(claims.ID, func() (model.Session, error) { return s.loadSession(ctx, claims.ID) })
 	if err != nil {
-		return authorization.Caller{}, fmt.Errorf("load session: %w", err)
+		return authorization.Caller{}, err
 	}
 
-	idleDuration := s.Clock.Now().Sub(lastUsedAt)
+	idleDuration := s.Clock.Now().Sub(session.LastUsedAt)
 	if idleDuration >= sessionIdleTimeout {
 		return authorization.Caller{}, problem.New(problem.Unauthenticated)
 	}
 	if idleDuration >= lastUsedPrecision {
-		s.updateLastUsed(ctx, caller.SessionID)
+		s.updateLastUsed(ctx, claims.ID)
 	}
-	return caller, nil
+	return authorization.Caller{UserID: session.UserID, SessionID: claims.ID}, nil
 }
 
 // LogOut revokes the caller's session.
@@ -61,9 +54,24 @@ func (s *Service) LogOut(ctx context.Context, caller authorization.Caller) error
 	})
 }
 
+// loadSession reads only UserID and LastUsedAt.
+func (s *Service) loadSession(ctx context.Context, sessionID string) (model.Session, error) {
+	var session model.Session
+	err := s.DB.QueryRow(ctx, "SELECT user_id, last_used_at FROM sessions WHERE id = ?", sessionID).
+		Scan(&session.UserID, &session.LastUsedAt)
+	if errors.Is(err, sql.ErrNoRows) {
+		return session, problem.New(problem.Unauthenticated)
+	}
+	if err != nil {
+		return session, fmt.Errorf("load session: %w", err)
+	}
+	return session, nil
+}
+
 // updateLastUsed only logs a failure, so that reads keep working on a full disk.
 func (s *Service) updateLastUsed(ctx context.Context, sessionID string) {
 	err := s.DB.Write(ctx, func(tx *database.Tx) error {
+		tx.AfterCommit(func() { s.sessionsByID.Delete(sessionID) })
 		return tx.Model(&model.Session{ID: sessionID}).Update("last_used_at", tx.Now).Error
 	})
 	if err != nil {
@@ -97,6 +105,10 @@ func (s *Service) revokeSessions(tx *database.Tx, condition string, args ...any)
 	for _, session := range sessions {
 		sessionIDs, userIDs = append(sessionIDs, session.ID), append(userIDs, session.UserID)
 	}
-	tx.AfterCommit(func() { s.Hub.CloseSessions(sessionIDs) })
+	tx.AfterCommit(func() {
+		// In this order, a socket that subscribes too late to be closed fails its second authentication.
+		s.sessionsByID.Delete(sessionIDs...)
+		s.Hub.CloseSessions(sessionIDs)
+	})
 	return s.Notifications.UpdatePushEnabled(tx, userIDs)
 }

@@ -5,7 +5,6 @@ package dogstate
 import (
 	"fmt"
 
-	"yardlight/server/internal/conflict"
 	"yardlight/server/internal/database"
 	"yardlight/server/internal/dto"
 	"yardlight/server/internal/problem"
@@ -42,7 +41,7 @@ func List(tx *database.Tx, householdID string) (map[string]dto.DogState, error) 
 	err := tx.Raw(selectOwnStates+` WHERE dogs.household_id = ?
 		UNION ALL
 		SELECT id, state, state_changed_at, expected_return_at, NULL, NULL, NULL, NULL
-		FROM dogs WHERE state = ? AND `+conflict.NeighborCondition,
+		FROM neighbors JOIN dogs ON dogs.household_id = neighbor_id WHERE state = ? AND neighbors.household_id = ?`,
 		householdID, dto.StateOut, householdID).Scan(&states).Error
 	if err != nil {
 		return nil, fmt.Errorf("list dog states for household %s: %w", householdID, err)

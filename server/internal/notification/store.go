@@ -142,7 +142,8 @@ func findRecipients(tx *database.Tx, notifications []Notification) (map[string][
 }
 
 func (b *storeBatch) addNotification(notification Notification) {
-	notificationID, previousCount := uuid.NewString(), len(b.deliveries)
+	// Time-ordered ids keep the inserts of a commit on a few index pages.
+	notificationID, previousCount := uuid.Must(uuid.NewV7()).String(), len(b.deliveries)
 	b.supersededPayloadIDs = append(b.supersededPayloadIDs, notification.ID)
 	for _, householdID := range notification.HouseholdIDs {
 		b.addDeliveries(notification, notificationID, householdID)

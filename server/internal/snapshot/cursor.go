@@ -6,6 +6,8 @@ import (
 	"encoding/base64"
 	"fmt"
 	"strings"
+
+	"yardlight/server/internal/cache"
 )
 
 const (
@@ -25,7 +27,7 @@ const versionsQuery = `
 	LEFT JOIN households ON households.id = memberships.household_id
 	LEFT JOIN circle_members ON circle_members.household_id = households.id
 	LEFT JOIN circles ON circles.id = circle_members.circle_id
-	WHERE users.id = ?`
+	WHERE users.id = +?`
 
 // Indexes of the sections in a cursor, in the order of the columns of versionsQuery.
 const (
@@ -38,6 +40,9 @@ const (
 
 // cursor holds one hash of versions per section.
 type cursor [sectionCount]string
+
+// CursorCache holds the current cursor by user id. Delete a user's entry before signaling them.
+type CursorCache = cache.Cache[string, cursor]
 
 // scanCursor reads the result of versionsQuery.
 func scanCursor(row *sql.Row) (cursor, error) {

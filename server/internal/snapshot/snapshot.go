@@ -22,19 +22,23 @@ type Service struct {
 	DB         *database.DB
 	Households *household.Service
 	Circles    *circle.Service
+	Cursors    *CursorCache
 }
 
 // Get returns the sections that changed since the cursor since, or nil when none did.
 func (s *Service) Get(ctx context.Context, caller authorization.Caller, since string) (*dto.Snapshot, error) {
 	previous := parseCursor(since)
-	// Most polls find no change, so they are answered without a transaction.
-	if current, err := scanCursor(s.DB.QueryRow(ctx, versionsQuery, caller.UserID)); err != nil || current == previous {
+	// Most polls find no change, so they are answered without a query.
+	cached, err := s.Cursors.Get(caller.UserID, func() (cursor, error) {
+		return scanCursor(s.DB.QueryRow(ctx, versionsQuery, caller.UserID))
+	})
+	if err != nil || cached == previous {
 		return nil, err
 	}
 	return database.ReadResult(ctx, s.DB, func(tx *database.Tx) (*dto.Snapshot, error) {
 		// Read the cursor again, so that it describes the same state as the sections.
-		current, err := scanCursor(tx.Raw(versionsQuery, caller.UserID).Row())
-		if err != nil {
+		current, err := scanCursor(tx.QueryRow(versionsQuery, caller.UserID))
+		if err != nil || current == previous {
 			return nil, err
 		}
 		return s.loadChangedSections(tx, caller, previous, current)

@@ -2,9 +2,10 @@
 package syncversion
 
 import (
+	"database/sql"
 	"fmt"
-
-	"gorm.io/gorm"
+	"slices"
+	"strings"
 
 	"yardlight/server/internal/database"
 )
@@ -36,25 +37,25 @@ func NewReplacer(signalUsers func(userIDs []string)) *Replacer {
 // ReplaceForUser records a change that only userID sees.
 func (r *Replacer) ReplaceForUser(tx *database.Tx, userID string, sections ...Section) error {
 	tx.AfterCommit(func() { r.signalUsers([]string{userID}) })
-	return updateVersions(tx.Table("users").Where("id = ?", userID), sections)
+	return updateVersions(tx, sections, "users", "id = ?", userID)
 }
 
 // ReplaceForHousehold records a change that only the members of householdID see.
 func (r *Replacer) ReplaceForHousehold(tx *database.Tx, householdID string, sections ...Section) error {
-	if err := updateVersions(tx.Table("households").Where("id = ?", householdID), sections); err != nil {
+	if err := updateVersions(tx, sections, "households", "id = ?", householdID); err != nil {
 		return err
 	}
-	return r.signalAfterCommit(tx, "SELECT user_id FROM memberships WHERE household_id = ?", householdID)
+	return r.signalAfterCommit(tx, "SELECT user_id FROM memberships WHERE household_id = +?", householdID)
 }
 
 // ReplaceForCircle records a change that the households of circleID see.
 // Call it before deleting a circle member, so that the departing household is signaled too.
 func (r *Replacer) ReplaceForCircle(tx *database.Tx, circleID string, sections ...Section) error {
-	if err := updateVersions(tx.Table("circles").Where("id = ?", circleID), sections); err != nil {
+	if err := updateVersions(tx, sections, "circles", "id = ?", circleID); err != nil {
 		return err
 	}
 	return r.signalAfterCommit(tx,
-		"SELECT user_id FROM circle_members JOIN memberships USING (household_id) WHERE circle_id = ?", circleID)
+		"SELECT user_id FROM circle_members JOIN memberships USING (household_id) WHERE circle_id = +?", circleID)
 }
 
 // ReplaceForNeighborhood records a change that householdID and the households of all its circles see.
@@ -62,36 +63,34 @@ func (r *Replacer) ReplaceForNeighborhood(tx *database.Tx, householdID string, s
 	if err := r.ReplaceForHousehold(tx, householdID, sections...); err != nil {
 		return err
 	}
-	circles := tx.Table("circles").
-		Where("id IN (SELECT circle_id FROM circle_members WHERE household_id = ?)", householdID)
-	if err := updateVersions(circles, sections); err != nil {
+	err := updateVersions(tx, sections, "circles", "id IN (SELECT circle_id FROM circle_members WHERE household_id = ?)", householdID)
+	if err != nil {
 		return err
 	}
 	return r.signalAfterCommit(tx, `
-		SELECT DISTINCT memberships.user_id
-		FROM circle_members own
-		JOIN circle_members neighbor
-			ON neighbor.circle_id = own.circle_id AND neighbor.household_id <> own.household_id
-		JOIN memberships ON memberships.household_id = neighbor.household_id
-		WHERE own.household_id = ?`, householdID)
+		SELECT user_id FROM neighbors JOIN memberships ON memberships.household_id = neighbor_id
+		WHERE neighbors.household_id = +?`, householdID)
 }
 
+// signalAfterCommit reads the user ids as one value, and removes duplicates only after the
+// commit, because other writes wait for the transaction.
 func (r *Replacer) signalAfterCommit(tx *database.Tx, userIDQuery, scopeID string) error {
-	var userIDs []string
-	if err := tx.Raw(userIDQuery, scopeID).Scan(&userIDs).Error; err != nil {
+	var joinedIDs sql.NullString
+	if err := tx.QueryRow("SELECT group_concat(user_id, ' ') FROM ("+userIDQuery+")", scopeID).Scan(&joinedIDs); err != nil {
 		return fmt.Errorf("list users of scope %s: %w", scopeID, err)
 	}
-	tx.AfterCommit(func() { r.signalUsers(userIDs) })
+	tx.AfterCommit(func() { r.signalUsers(slices.Compact(slices.Sorted(strings.FieldsSeq(joinedIDs.String)))) })
 	return nil
 }
 
-func updateVersions(rows *gorm.DB, sections []Section) error {
-	columns := make(map[string]any, len(sections))
-	for _, section := range sections {
-		columns[string(section)] = gorm.Expr("random()")
+// updateVersions updates the rows of table that match the SQL condition, whose parameter is scopeID.
+func updateVersions(tx *database.Tx, sections []Section, table, condition, scopeID string) error {
+	assignments := make([]string, len(sections))
+	for index, section := range sections {
+		assignments[index] = string(section) + " = random()"
 	}
-	if err := rows.Updates(columns).Error; err != nil {
-		return fmt.Errorf("replace versions %v: %w", sections, err)
+	if err := tx.Exec("UPDATE "+table+" SET "+strings.Join(assignments, ", ")+" WHERE "+condition, scopeID).Error; err != nil {
+		return fmt.Errorf("replace versions %v in %s: %w", sections, table, err)
 	}
 	return nil
 }
