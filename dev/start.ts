@@ -5,15 +5,17 @@ import { PORTS } from './ports';
 const host = process.env.DEV_HOST ?? '127.0.0.1';
 const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 
-console.log(`
-  Preview  http://${host}:${PORTS.preview}
+const addresses = `
+  Preview  http://${host}:${PORTS.preview}  (open this in a browser)
   Server   http://${host}:${PORTS.server}
   Metro    http://${host}:${PORTS.metro}
 
-  The server prints the test logins once it has compiled.
-`);
+  Ctrl-C stops all three. Data is kept in server/dev.db; delete it to start over.
+`;
 
-const { result } = concurrently(
+console.log('Compiling the server. The first time takes a few minutes.');
+
+const { commands, result } = concurrently(
   [
     {
       name: 'server',
@@ -30,6 +32,15 @@ const { result } = concurrently(
   ],
   { killOthersOn: ['success', 'failure'], additionalArguments: process.argv.slice(2) },
 );
+
+// Printed last, below the test logins, so that Metro's banner does not scroll the addresses away.
+const [server] = commands;
+server.stdout.subscribe(output => {
+  if (output.includes('Listening on')) {
+    console.log(addresses);
+  }
+});
+
 result.catch(() => {
   process.exitCode = 1;
 });

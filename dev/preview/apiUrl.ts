@@ -1,3 +1,6 @@
 import { PORTS } from '../ports';
 
-export const DEFAULT_API_URL = `http://${window.location.hostname}:${PORTS.server}`;
+/** End-to-end tests pass the address of their own server as the query parameter apiUrl. */
+export const API_URL =
+  new URLSearchParams(window.location.search).get('apiUrl') ??
+  `http://${window.location.hostname}:${PORTS.server}`;

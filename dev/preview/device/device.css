@@ -30,3 +30,8 @@ body,
 textarea {
   field-sizing: content;
 }
+
+/* react-native-web focuses a sheet's backdrop, which has no focus ring on a phone. */
+[role='dialog'] [aria-label='Close'] {
+  outline: none;
+}

@@ -5,16 +5,18 @@ import { App } from '../../../src/App';
 import { selectNotificationPermission } from '../../../src/redux/selectors/notifications';
 import { foregroundChanged } from '../../../src/redux/slices/connectionSlice';
 import { createRuntime } from '../../../src/runtime/createRuntime';
-import { DEFAULT_API_URL } from '../apiUrl';
+import { API_URL } from '../apiUrl';
 import {
   subscribeToDeviceSettings,
   updateDeviceSettings,
   type DeviceSettings,
 } from '../deviceSettings';
+import { subscribeToSignInRequests } from '../signInRequest';
 import { createPreviewNotifications } from './createPreviewNotifications';
 import { createPreviewPlatform } from './createPreviewPlatform';
 import { createPreviewTransport } from './createPreviewTransport';
 import { NotificationOverlay } from './NotificationOverlay';
+import { switchUser } from './switchUser';
 import './device.css';
 
 const parameters = new URLSearchParams(window.location.search);
@@ -22,7 +24,7 @@ const deviceId = parameters.get('device') ?? '1';
 const notifications = createPreviewNotifications(deviceId);
 const platform = createPreviewPlatform({
   deviceId,
-  apiUrl: parameters.get('apiUrl') ?? DEFAULT_API_URL,
+  apiUrl: API_URL,
   os: parameters.get('os') === 'ios' ? 'ios' : 'android',
   initialUrl: parameters.get('link'),
   notifications,
@@ -36,6 +38,8 @@ subscribeToDeviceSettings(deviceId, settings => {
     runtime.store.dispatch(foregroundChanged(true));
   }
 });
+
+subscribeToSignInRequests(deviceId, request => switchUser(runtime, request));
 
 // End-to-end tests call this.
 Object.assign(window, {

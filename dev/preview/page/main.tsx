@@ -1,14 +1,28 @@
-// The preview page: two simulated phones beside the test logins and the e-mail inbox.
+// The preview page: two simulated phones beside the e-mail inbox and the test logins.
 import '@fontsource-variable/inter/index.css';
 import { createRoot } from 'react-dom/client';
+import iconUrl from '../../../src/assets/app-icon.svg';
 import { DeviceFrame } from './DeviceFrame';
-import { SidePanel } from './SidePanel';
+import { EmailInbox } from './EmailInbox';
+import { TestLogins } from './TestLogins';
 import './page.css';
+
+const DEVICE_IDS = ['1', '2'];
 
 createRoot(document.getElementById('root')!).render(
   <>
-    <DeviceFrame deviceId="1" />
-    <DeviceFrame deviceId="2" />
-    <SidePanel />
+    <link rel="icon" href={iconUrl} />
+    {DEVICE_IDS.map(deviceId => (
+      <DeviceFrame key={deviceId} deviceId={deviceId} />
+    ))}
+    <aside>
+      <h1>
+        <img src={iconUrl} alt="" />
+        Yardlight preview
+      </h1>
+      <p>Sign in as two neighbors. Let Ada’s Rex out, then try Maya’s Biscuit.</p>
+      <EmailInbox />
+      <TestLogins deviceIds={DEVICE_IDS} />
+    </aside>
   </>,
 );
