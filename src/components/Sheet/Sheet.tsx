@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -7,6 +8,7 @@ import type { ThemeColors } from '../../constants/colors';
 import { GAP, MIN_TOUCH_TARGET, RADIUS, SCREEN_PADDING } from '../../constants/layout';
 import { useStyles } from '../../hooks/useTheme';
 import { Text } from '../Text/Text';
+import { PresentationQueueContext, usePresentationQueue } from './usePresentationQueue';
 import { useSheetMotion } from './useSheetMotion';
 
 interface SheetProps {
@@ -25,9 +27,20 @@ interface SheetProps {
  * several steps swaps the content of one Sheet.
  */
 export function Sheet({ visible = true, ...panelProps }: SheetProps) {
+  return visible && <SheetModal {...panelProps} />;
+}
+
+function SheetModal(panelProps: SheetProps) {
+  const { isPresented, nestedQueue } = usePresentationQueue();
+  const navigation = useContext(NavigationContext);
+  const closeSheet = useEffectEvent(panelProps.onClose);
+
+  // A pressed notification can open another screen, which the Modal would cover.
+  useEffect(() => navigation?.addListener('blur', () => closeSheet()), [navigation]);
+
   return (
     <Modal
-      visible={visible}
+      visible={isPresented}
       aria-label={panelProps.title}
       animationType="fade"
       transparent
@@ -35,7 +48,9 @@ export function Sheet({ visible = true, ...panelProps }: SheetProps) {
       navigationBarTranslucent
       onRequestClose={panelProps.onClose}
     >
-      <SheetPanel {...panelProps} />
+      <PresentationQueueContext value={nestedQueue}>
+        <SheetPanel {...panelProps} />
+      </PresentationQueueContext>
     </Modal>
   );
 }
