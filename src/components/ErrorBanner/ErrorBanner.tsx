@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { Banner } from '../Banner/Banner';
 
 interface ErrorBannerProps {
@@ -8,6 +9,7 @@ interface ErrorBannerProps {
 }
 
 export function ErrorBanner({ message, onRetry }: ErrorBannerProps) {
+  useVoiceOverAnnouncement(message);
   if (!message) {
     return null;
   }

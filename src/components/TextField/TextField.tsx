@@ -9,6 +9,7 @@ import {
 } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useStyles, useTheme } from '../../hooks/useTheme';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { IconButton } from '../IconButton/IconButton';
 import { Text } from '../Text/Text';
 import { createFieldStyles } from './TextField.styles';
@@ -44,6 +45,7 @@ export function TextField<
   const { field, fieldState } = useController({ control, name, rules });
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  useVoiceOverAnnouncement(fieldState.error?.message);
 
   function handleBlur() {
     setIsFocused(false);

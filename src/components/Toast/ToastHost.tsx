@@ -7,6 +7,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { ThemeColors } from '../../constants/colors';
 import { GAP, RADIUS } from '../../constants/layout';
 import { useStyles } from '../../hooks/useTheme';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectNextNotice } from '../../redux/selectors/queue';
 import { noticeDismissed } from '../../redux/slices/noticesSlice';
@@ -22,6 +23,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 function ToastBanner(props: ComponentProps<typeof Banner>) {
+  useVoiceOverAnnouncement(props.message);
   return (
     <View style={useStyles(createStyles).toast}>
       <Banner {...props} />
