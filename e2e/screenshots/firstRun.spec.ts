@@ -27,6 +27,8 @@ test('sign in and sign up', async ({ server, openDevice }) => {
   const { email } = await createTestAccount(server, 'Maya');
   const page = await openDevice();
   await captureOnText(page, 'New here?', 'sign-in');
+  await pressButton(page, 'Sign in');
+  await captureOnText(page, 'Enter your password', 'sign-in-blank');
   await signIn(page, email, 'wrong password');
   await captureOnText(page, 'Incorrect e-mail', 'sign-in-error');
   await signUp(page, email);
@@ -77,6 +79,11 @@ test('onboarding steps', async ({ openDevice }) => {
   await selectMode(page, 'Join a circle');
   await submitField(page, 'Circle code', 'K7MQ 4XPD');
   await captureOnText(page, 'We couldn’t find that code', 'onboarding-circle');
+  await updateDeviceSettings(page, { airplaneMode: true });
+  await pressButton(page, 'Join circle');
+  await captureOnText(page, 'No connection', 'onboarding-offline');
+  await pressButton(page, 'Sign out');
+  await captureOnText(page, 'Sign out?', 'onboarding-sign-out');
 });
 
 test('home pin states', async ({ server, openDevice }) => {
@@ -105,6 +112,12 @@ test('invitation sheet and adding a circle', async ({ server, openDevice }) => {
   await captureOnText(page, 'Add a circle', 'add-circle');
 });
 
+test('own invitation', async ({ server, openDevice }) => {
+  const maya = await createTestHousehold(server);
+  const page = await openDevice(maya, { link: maya.household.inviteUrl });
+  await captureOnText(page, 'You’re already in', 'invitation-own');
+});
+
 test('household editor as admin', async ({ server, openDevice }) => {
   const page = await openDevice(await createTestHousehold(server), {
     link: 'yardlight://join/household/R4T9WB',
@@ -113,6 +126,9 @@ test('household editor as admin', async ({ server, openDevice }) => {
   await pressButton(page, 'Got it');
   await openHousehold(page, /Name and home pin/);
   await captureOnText(page, 'Pin at', 'household-editor-admin');
+  await panMap(page);
+  await pressButton(page, 'Back');
+  await captureOnText(page, 'Discard your changes?', 'household-editor-discard');
 });
 
 test('household editor as member, then removal', async ({ server, openDevice }) => {

@@ -20,6 +20,19 @@ function waitForIdleFrame(page: Page) {
   });
 }
 
+/** Tiles are CSS backgrounds, which have no load event. */
+function waitForMapTiles(page: Page) {
+  return page.locator('[data-testid="map"] > div').evaluateAll(tiles =>
+    Promise.allSettled(
+      tiles.map(tile => {
+        const image = new Image();
+        image.src = tile.style.backgroundImage.split('"')[1];
+        return image.decode();
+      }),
+    ),
+  );
+}
+
 async function listSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
@@ -33,6 +46,7 @@ export async function captureScreen(page: Page, name: string) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
+      await waitForMapTiles(page);
       await waitForIdleFrame(page);
       await page.screenshot({ path: `screenshots/${name}-${colorScheme}-${viewport.width}.png` });
     }
