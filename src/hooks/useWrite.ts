@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useAppDispatch } from '../redux/hooks';
 import { performWrite, type Write, type WriteResult } from '../redux/thunks/write';
 
-export interface WriteController {
+interface WriteController {
   /** Resolves after the snapshot shows the change, or after that sync has failed. Never rejects. */
   runWrite<Value>(write: Write<Value>): Promise<WriteResult<Value>>;
   isBusy: boolean;

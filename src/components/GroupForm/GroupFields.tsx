@@ -3,12 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import type { WriteController } from '../../hooks/useWrite';
 import { INPUT_LIMITS } from '../../types/limits.generated';
 import { groupCode, INVITE_CODE_LENGTHS, type InvitationKind } from '../../utils/codes';
 import { createInviteCodeRules, createLengthRules } from '../../utils/formRules';
 import { parseInvitation } from '../../utils/parseInvitation';
-import { ErrorBanner } from '../ErrorBanner/ErrorBanner';
 import { TextField } from '../TextField/TextField';
 import { ModeOption } from './ModeOption';
 import type { GroupFormMode, GroupFormValues } from './useGroupForm';
@@ -16,7 +14,7 @@ import type { GroupFormMode, GroupFormValues } from './useGroupForm';
 const CONTENT = {
   household: {
     create: { title: 'Create a household', subtitle: 'You’re the first one here' },
-    join: { title: 'Join a household', subtitle: 'Someone at home sent you a code' },
+    join: { title: 'Join a household', subtitle: 'With a code from home' },
     nameField: {
       label: 'Household name',
       hint: 'neighbors see it',
@@ -26,8 +24,8 @@ const CONTENT = {
     codeLabel: 'Household code',
   },
   circle: {
-    create: { title: 'Create a circle', subtitle: 'Then invite your neighbors' },
-    join: { title: 'Join a circle', subtitle: 'A neighbor sent you a code' },
+    create: { title: 'Create a circle', subtitle: 'Then invite neighbors' },
+    join: { title: 'Join a circle', subtitle: 'With a neighbor’s code' },
     nameField: {
       label: 'Circle name',
       placeholder: 'Your street or building',
@@ -40,23 +38,25 @@ const CONTENT = {
 interface GroupFieldsProps {
   kind: InvitationKind;
   form: UseFormReturn<GroupFormValues>;
-  write: WriteController;
+  /** Called when the mode or the code changes, which makes a request's error obsolete. */
+  onEdit(): void;
   onSubmit(): void;
 }
 
 /** The choice between creating and joining, and the one field that the choice needs. */
-export function GroupFields({ kind, form, write, onSubmit }: GroupFieldsProps) {
+export function GroupFields({ kind, form, onEdit, onSubmit }: GroupFieldsProps) {
   const { control, getValues, setValue } = form;
   const mode = useWatch({ control, name: 'mode' });
   const isKeyboardVisible = useIsKeyboardVisible();
   const content = CONTENT[kind];
 
   function selectMode(selectedMode: GroupFormMode) {
-    write.clearError();
+    onEdit();
     setValue('mode', selectedMode);
   }
 
-  function replaceInvitationWithCode() {
+  function handleCodeChange() {
+    onEdit();
     const invitation = parseInvitation(getValues('code'));
     if (invitation) {
       setValue('code', groupCode(invitation.code));
@@ -100,7 +100,7 @@ export function GroupFields({ kind, form, write, onSubmit }: GroupFieldsProps) {
           label={content.codeLabel}
           hint={`${INVITE_CODE_LENGTHS[kind]} characters`}
           placeholder="Type it, or paste the invitation"
-          rules={{ ...createInviteCodeRules(kind), onChange: replaceInvitationWithCode }}
+          rules={{ ...createInviteCodeRules(kind), onChange: handleCodeChange }}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
@@ -108,7 +108,6 @@ export function GroupFields({ kind, form, write, onSubmit }: GroupFieldsProps) {
           onSubmitEditing={() => onSubmit()}
         />
       )}
-      <ErrorBanner message={write.errorMessage} />
     </>
   );
 }

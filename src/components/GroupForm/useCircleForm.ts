@@ -8,14 +8,13 @@ import { useGroupForm, type GroupFormMode } from './useGroupForm';
 
 interface CircleFormOptions {
   mode: GroupFormMode;
-  code?: string;
   onSuccess(circle: Circle, mode: GroupFormMode): void;
 }
 
 /** Creates or joins a circle, and selects it. */
 export function useCircleForm(options: CircleFormOptions) {
   const dispatch = useAppDispatch();
-  const { form, mode, newGroupId } = useGroupForm(options.mode, options.code);
+  const { form, mode, newGroupId } = useGroupForm(options.mode);
   const write = useWrite();
 
   const submitForm = form.handleSubmit(async ({ name, code }) => {
@@ -34,7 +33,8 @@ export function useCircleForm(options: CircleFormOptions) {
   });
 
   return {
-    fieldProps: { kind: 'circle' as const, form, write, onSubmit: submitForm },
+    fieldProps: { kind: 'circle' as const, form, onEdit: write.clearError, onSubmit: submitForm },
+    errorMessage: write.errorMessage,
     buttonProps: {
       label: mode === 'create' ? 'Create circle' : 'Join circle',
       isBusy: write.isBusy,

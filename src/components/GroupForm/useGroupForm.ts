@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { groupCode } from '../../utils/codes';
 import { generateId } from '../../utils/id';
 
 export type GroupFormMode = 'create' | 'join';
@@ -12,9 +11,9 @@ export interface GroupFormValues {
 }
 
 /** Holds the form that creates or joins a group: a household or a circle. */
-export function useGroupForm(initialMode: GroupFormMode, initialCode?: string) {
+export function useGroupForm(initialMode: GroupFormMode) {
   const form = useForm<GroupFormValues>({
-    defaultValues: { mode: initialMode, name: '', code: initialCode ? groupCode(initialCode) : '' },
+    defaultValues: { mode: initialMode, name: '', code: '' },
   });
   const mode = useWatch({ control: form.control, name: 'mode' });
   // A retry sends the same id, so a lost response cannot create the group twice.

@@ -1,15 +1,14 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { usePlatform } from '../../hooks/usePlatform';
 import { applyCamera, createPin, type HomePin } from '../../utils/homePin';
 import { Button } from '../Button/Button';
 import { ButtonRow } from '../ButtonRow/ButtonRow';
 import { ListCard } from '../ListCard/ListCard';
-import { Row } from '../Row/Row';
 import { CoordinatesSheet } from './CoordinatesSheet';
 import { LocationFailureBanner } from './LocationFailureBanner';
 import { PinMap } from './PinMap';
+import { PinPrivacyRow } from './PinPrivacyRow';
 import { PinStatusBanner } from './PinStatusBanner';
 import { useDeviceLocation } from './useDeviceLocation';
 
@@ -56,11 +55,7 @@ export function HomePinPicker({ pin, onChange }: HomePinPickerProps) {
         />
       </ButtonRow>
       <ListCard>
-        <Row
-          icon={ShieldCheck}
-          title="Your pin stays private"
-          subtitle="Neighbors only ever see a rough distance, such as 100–300 m."
-        />
+        <PinPrivacyRow />
       </ListCard>
       {isSheetOpen && (
         <CoordinatesSheet

@@ -36,7 +36,7 @@ export function PinStatusBanner({ pin }: { pin: HomePin }) {
         <Banner
           tone="warning"
           icon={ZoomIn}
-          message="Zoom in until you can see your street. From this far, the pin could be blocks off."
+          message="Zoom in until you can see your street, or paste coordinates."
         />
       );
     case 'valid':

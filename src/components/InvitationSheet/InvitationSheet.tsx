@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useOpenAddedCircle } from '../../hooks/useOpenAddedCircle';
 import { useWrite } from '../../hooks/useWrite';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -9,6 +10,9 @@ import { circleSelected, invitationCleared } from '../../redux/slices/preference
 import { groupCode } from '../../utils/codes';
 import { Button } from '../Button/Button';
 import { ErrorBanner } from '../ErrorBanner/ErrorBanner';
+import { PinPrivacyRow } from '../HomePinPicker/PinPrivacyRow';
+import { ListCard } from '../ListCard/ListCard';
+import { Row } from '../Row/Row';
 import { Sheet } from '../Sheet/Sheet';
 
 interface InvitationProps {
@@ -41,7 +45,7 @@ export function InvitationSheet() {
     );
   }
   const KindSheet = kind === 'circle' ? CircleInvitationSheet : HouseholdInvitationSheet;
-  return <KindSheet code={code} householdName={household.name} onClose={closeSheet} />;
+  return <KindSheet key={code} code={code} householdName={household.name} onClose={closeSheet} />;
 }
 
 function CircleInvitationSheet({ code, householdName, onClose }: InvitationProps) {
@@ -61,16 +65,25 @@ function CircleInvitationSheet({ code, householdName, onClose }: InvitationProps
   return (
     <Sheet
       title="Join this circle?"
-      message={`You opened an invitation with the code ${groupCode(code)}. Its neighbors will see ${householdName}, your dogs, their plans and when they’re out, and a rough distance. They never see your pin.`}
+      message={`Your invitation’s code is ${groupCode(code)}.`}
       onClose={onClose}
       footer={
         <>
           <ErrorBanner message={errorMessage} />
           <Button label="Join circle" isBusy={isBusy} onPress={joinCircle} />
-          <Button label="Not now" variant="outline" onPress={onClose} />
+          <Button label="Not now" variant="outline" disabled={isBusy} onPress={onClose} />
         </>
       }
-    />
+    >
+      <ListCard isInset>
+        <Row
+          icon={UsersRound}
+          title={`You join as ${householdName}`}
+          subtitle="Neighbors see your dogs, their plans and when they’re out."
+        />
+        <PinPrivacyRow />
+      </ListCard>
+    </Sheet>
   );
 }
 

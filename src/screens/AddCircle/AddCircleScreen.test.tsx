@@ -8,7 +8,13 @@ import { selectSelectedCircle } from '../../redux/selectors/circles';
 import { AddCircleScreen } from './AddCircleScreen';
 
 const NEW_CIRCLE = createCircle({ id: 'birch-lane', name: 'Birch Lane' });
-const JOIN_PARAMS = { mode: 'join', code: 'BCDF2345' };
+
+async function joinFullCircle() {
+  const responses = { 'POST /circles/join': createProblemResponse(409, 'circle_full') };
+  await renderScreen(AddCircleScreen, { params: { mode: 'join' }, responses });
+  await fillField('Circle code', 'BCDF 2345');
+  await pressControl('Join circle');
+}
 
 test('selects the circle that it creates', async () => {
   const { store } = await renderScreen(AddCircleScreen, {
@@ -59,13 +65,18 @@ test('recognizes a pasted household invitation', async () => {
 });
 
 test('keeps the code when the circle is full', async () => {
-  const responses = { 'POST /circles/join': createProblemResponse(409, 'circle_full') };
-  await renderScreen(AddCircleScreen, { params: JOIN_PARAMS, responses });
-
-  await pressControl('Join circle');
+  await joinFullCircle();
 
   expect(screen.getByRole('alert')).toHaveTextContent(/That circle is full/);
   expect(screen.getByLabelText('Circle code')).toHaveDisplayValue('BCDF 2345');
+});
+
+test('clears the error when the code is edited', async () => {
+  await joinFullCircle();
+
+  await fillField('Circle code', 'BCDF');
+
+  expect(screen.queryByText(/That circle is full/)).not.toBeOnTheScreen();
 });
 
 test('ignores an invalid code after switching to creation', async () => {

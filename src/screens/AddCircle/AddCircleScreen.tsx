@@ -1,5 +1,6 @@
 import { Button } from '../../components/Button/Button';
 import { useDiscardGuard } from '../../components/DiscardGuard/useDiscardGuard';
+import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
 import { GroupFields } from '../../components/GroupForm/GroupFields';
 import { useCircleForm } from '../../components/GroupForm/useCircleForm';
 import { StackHeader } from '../../components/Header/StackHeader';
@@ -11,7 +12,7 @@ import type { RootScreenProps } from '../../navigation/types';
 
 export function AddCircleScreen({ route }: RootScreenProps<'AddCircle'>) {
   const openAddedCircle = useOpenAddedCircle();
-  const { fieldProps, buttonProps } = useCircleForm({
+  const { fieldProps, errorMessage, buttonProps } = useCircleForm({
     ...route.params,
     onSuccess(circle, mode) {
       leaveScreen();
@@ -24,7 +25,15 @@ export function AddCircleScreen({ route }: RootScreenProps<'AddCircle'>) {
   );
 
   return (
-    <Screen header={<StackHeader title="Add a circle" />} footer={<Button {...buttonProps} />}>
+    <Screen
+      header={<StackHeader title="Add a circle" />}
+      footer={
+        <>
+          <ErrorBanner message={errorMessage} />
+          <Button {...buttonProps} />
+        </>
+      }
+    >
       <Text color="textMuted">
         Households in a circle see when each other’s dogs are out, and only a rough distance.
       </Text>

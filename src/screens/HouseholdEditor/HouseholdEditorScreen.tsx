@@ -4,13 +4,13 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button/Button';
 import { useDiscardGuard } from '../../components/DiscardGuard/useDiscardGuard';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
+import { Footnote } from '../../components/Footnote/Footnote';
 import { StackHeader } from '../../components/Header/StackHeader';
 import { HomePinPicker } from '../../components/HomePinPicker/HomePinPicker';
 import { ListCard } from '../../components/ListCard/ListCard';
 import { OfflineBanner } from '../../components/OfflineBanner/OfflineBanner';
 import { Row } from '../../components/Row/Row';
 import { Screen } from '../../components/Screen/Screen';
-import { Text } from '../../components/Text/Text';
 import { TextField } from '../../components/TextField/TextField';
 import { showToast } from '../../components/Toast/showToast';
 import { usePlatform } from '../../hooks/usePlatform';
@@ -90,9 +90,10 @@ function HouseholdForm({ household }: { household: Household }) {
       {savedPin ? (
         <>
           <HomePinPicker pin={editedPin ?? savedPin} onChange={setEditedPin} />
-          <Text variant="caption" color="textMuted" align="center">
-            You can move the pin 5 times in 30 days. Plans then follow this phone’s time zone.
-          </Text>
+          <Footnote>
+            You can move the pin 5 times in 30 days. After a move, plans follow this phone’s time
+            zone.
+          </Footnote>
         </>
       ) : (
         <ListCard>

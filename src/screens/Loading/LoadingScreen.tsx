@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Screen } from '../../components/Screen/Screen';
+import { SignOutButton } from '../../components/SignOutButton/SignOutButton';
 import { Skeleton } from '../../components/Skeleton/Skeleton';
 import { useWrite } from '../../hooks/useWrite';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectIsOffline } from '../../redux/selectors/connection';
 import { refreshSnapshot } from '../../redux/thunks/sync';
-import { SignOutButton } from '../../components/SignOutButton/SignOutButton';
 import { styles } from './LoadingScreen.styles';
 
 /** Home's header, status card and two dog cards. */

@@ -33,7 +33,7 @@ test('dismisses the prompt on "Not now"', async () => {
 test('explains a revoked password', async () => {
   await renderPrompt('revoked');
 
-  expect(screen.getByText(/We removed the password/)).toBeOnTheScreen();
+  expect(screen.getByText(/we cleared the old password/)).toBeOnTheScreen();
 });
 
 test('explains an expired reset window', async () => {

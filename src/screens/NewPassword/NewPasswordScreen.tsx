@@ -5,6 +5,7 @@ import { Button } from '../../components/Button/Button';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenIntro } from '../../components/ScreenIntro/ScreenIntro';
+import { SignOutButton } from '../../components/SignOutButton/SignOutButton';
 import { TextField } from '../../components/TextField/TextField';
 import { showToast } from '../../components/Toast/showToast';
 import { NEW_PASSWORD_FIELD_PROPS } from '../../constants/credentialFields';
@@ -12,12 +13,11 @@ import { useWrite } from '../../hooks/useWrite';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPasswordPrompt } from '../../redux/selectors/session';
 import { passwordPromptDismissed } from '../../redux/slices/sessionSlice';
-import { SignOutButton } from '../../components/SignOutButton/SignOutButton';
 import { styles } from './NewPasswordScreen.styles';
 
 const RESET_MESSAGE = 'You’re signed in. A new password signs your other phones out.';
 const REVOKED_MESSAGE =
-  'Your e-mail address is confirmed. We removed the password from before that, in case someone else had set it. You can set the same one again.';
+  'Your e-mail address is now confirmed. To be safe, we cleared the old password. You can set the same one again.';
 const EXPIRED_MESSAGE =
   'It’s been too long since you entered your code. Sign out, then choose “Forgot it?” for a new one.';
 

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { createUser } from '../../../test/fixtures/records';
 import { createNewUserSnapshot } from '../../../test/fixtures/snapshot';
 import { renderScreen } from '../../../test/renderScreen';
@@ -24,6 +24,8 @@ async function renderPinPage(accuracyM?: number) {
   return fixture;
 }
 
+afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
 test('rejects a display name of one character', async () => {
   await renderStep('name');
   await fillField('Display name', 'M');
@@ -42,6 +44,7 @@ test('goes back from step 2 to the saved display name', async () => {
 });
 
 test('returns from the pin to the filled form on Android’s back button', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderPinPage();
   const pressHardwareBack = addListener.mock.lastCall?.[1] as () => boolean;

@@ -22,6 +22,8 @@ export function CodeInput({ ref, onChangeText }: CodeInputProps) {
       ref={ref}
       numberOfDigits={EMAIL_CODE_LENGTH}
       focusColor={colors.primary}
+      // The library's blinking caret ignores the reduced-motion setting.
+      hideStick
       theme={theme}
       textProps={{ maxFontSizeMultiplier: 1.3 }}
       textInputProps={{
@@ -47,5 +49,6 @@ const createTheme = (colors: ThemeColors) =>
       borderRadius: RADIUS.input,
       backgroundColor: colors.surface,
     },
+    focusedPinCodeContainerStyle: { borderWidth: 2, backgroundColor: colors.primaryContainer },
     pinCodeTextStyle: { ...TEXT_STYLES.timer, color: colors.text },
   });

@@ -1,4 +1,5 @@
 import { Button } from '../../../components/Button/Button';
+import { ErrorBanner } from '../../../components/ErrorBanner/ErrorBanner';
 import { GroupFields } from '../../../components/GroupForm/GroupFields';
 import { useCircleForm } from '../../../components/GroupForm/useCircleForm';
 import { announceAddedCircle } from '../../../hooks/useOpenAddedCircle';
@@ -9,7 +10,7 @@ import { StepLayout } from './StepLayout';
 
 export function CircleStep({ onSkip }: { onSkip(): void }) {
   const dispatch = useAppDispatch();
-  const { fieldProps, buttonProps } = useCircleForm({
+  const { fieldProps, errorMessage, buttonProps } = useCircleForm({
     mode: 'create',
     onSuccess: announceAddedCircle,
   });
@@ -27,6 +28,7 @@ export function CircleStep({ onSkip }: { onSkip(): void }) {
       message={`Households in a circle see when each other’s dogs are out.${isInvited ? ' We filled in the code from your invitation.' : ''}`}
       footer={
         <>
+          <ErrorBanner message={errorMessage} />
           <Button {...buttonProps} />
           <Button
             label="Skip for now"

@@ -11,7 +11,7 @@ export function FeatureSummary() {
       <SectionHeader title="How Yardlight works" />
       <ListCard>
         <Row icon={PawPrint} title="See who’s out" subtitle="Before you open the door" />
-        <Row icon={DoorOpen} title="Tap when your dog goes out" subtitle="Neighbors know at once" />
+        <Row icon={DoorOpen} title="Tap when yours is out" subtitle="Neighbors know at once" />
         <Row icon={BellRing} title="Or wait for your turn" subtitle="We tell you when it’s clear" />
       </ListCard>
     </>

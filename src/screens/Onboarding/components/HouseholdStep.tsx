@@ -91,15 +91,18 @@ export function HouseholdStep() {
       message={`Everyone in a household shares the same dogs.${isInvited ? ' We filled in the code from your invitation.' : ''}`}
       onBack={() => openPage('displayName')}
       footer={
-        <Button
-          label={mode === 'create' ? 'Continue' : 'Join household'}
-          isBusy={write.isBusy}
-          onPress={submitForm}
-        />
+        <>
+          <ErrorBanner message={write.errorMessage} />
+          <Button
+            label={mode === 'create' ? 'Continue' : 'Join household'}
+            isBusy={write.isBusy}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <MembershipEndBanner />
-      <GroupFields kind="household" form={form} write={write} onSubmit={submitForm} />
+      <GroupFields kind="household" form={form} onEdit={write.clearError} onSubmit={submitForm} />
     </StepLayout>
   );
 }

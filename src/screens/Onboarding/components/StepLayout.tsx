@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { styles as headerStyles } from '../../../components/Header/Header.styles';
 import { IconButton } from '../../../components/IconButton/IconButton';
 import { OfflineBanner } from '../../../components/OfflineBanner/OfflineBanner';
@@ -23,7 +23,7 @@ interface StepLayoutProps {
 
 export function StepLayout({ step, title, message, onBack, footer, children }: StepLayoutProps) {
   useEffect(() => {
-    if (!onBack) {
+    if (!onBack || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
