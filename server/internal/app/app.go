@@ -17,6 +17,7 @@ import (
 	"yardlight/server/internal/activity"
 	"yardlight/server/internal/api"
 	"yardlight/server/internal/auth"
+	"yardlight/server/internal/cache"
 	"yardlight/server/internal/circle"
 	"yardlight/server/internal/database"
 	"yardlight/server/internal/dog"
@@ -64,7 +65,7 @@ func New(ctx context.Context, options Options) (*App, error) {
 		return nil, err
 	}
 	hub := realtime.NewHub()
-	cursors := new(snapshot.CursorCache)
+	cursors := new(cache.Cache[string, string])
 	versions := syncversion.NewReplacer(func(userIDs []string) {
 		cursors.Delete(userIDs...)
 		hub.SignalUsers(userIDs)

@@ -70,7 +70,7 @@ func (a *App) scheduleJobs(ctx context.Context) (err error) {
 
 func (a *App) deleteExpired(ctx context.Context) error {
 	a.WriteLimiter.DeleteExpired()
-	a.Snapshots.Cursors.Clear()
+	a.Snapshots.ClearCaches()
 	return errors.Join(
 		a.DB.Write(ctx, ratelimit.DeleteExpired),
 		a.DB.Write(ctx, a.Auth.DeleteExpired),

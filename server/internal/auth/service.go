@@ -44,7 +44,8 @@ type Service struct {
 	Logger        *slog.Logger
 	JWTSecret     []byte
 
-	sessionsByID cache.Cache[string, model.Session]
+	sessionIDsByToken cache.Cache[string, string]
+	sessionsByID      cache.Cache[string, model.Session]
 }
 
 // DeleteCredentials revokes every session of user and deletes the pending code.
@@ -57,6 +58,7 @@ func (s *Service) DeleteCredentials(tx *database.Tx, user model.User) error {
 
 // DeleteExpired deletes expired codes and sessions, and frees the cached sessions.
 func (s *Service) DeleteExpired(tx *database.Tx) error {
+	s.sessionIDsByToken.Clear()
 	s.sessionsByID.Clear()
 	if err := tx.Delete(&model.EmailCode{}, "expires_at <= ?", tx.Now).Error; err != nil {
 		return fmt.Errorf("delete expired codes: %w", err)

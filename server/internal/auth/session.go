@@ -27,12 +27,11 @@ var tokenParser = jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodH
 
 // Authenticate returns the caller whose unexpired session token names.
 func (s *Service) Authenticate(ctx context.Context, token string) (authorization.Caller, error) {
-	var claims jwt.RegisteredClaims
-	_, err := tokenParser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.JWTSecret, nil })
+	sessionID, err := s.sessionIDsByToken.Get(token, func() (string, error) { return s.verifyToken(token) })
 	if err != nil {
-		return authorization.Caller{}, problem.New(problem.Unauthenticated)
+		return authorization.Caller{}, err
 	}
-	session, err := s.sessionsByID.Get(claims.ID, func() (model.Session, error) { return s.loadSession(ctx, claims.ID) })
+	session, err := s.sessionsByID.Get(sessionID, func() (model.Session, error) { return s.loadSession(ctx, sessionID) })
 	if err != nil {
 		return authorization.Caller{}, err
 	}
@@ -42,9 +41,9 @@ func (s *Service) Authenticate(ctx context.Context, token string) (authorization
 		return authorization.Caller{}, problem.New(problem.Unauthenticated)
 	}
 	if idleDuration >= lastUsedPrecision {
-		s.updateLastUsed(ctx, claims.ID)
+		s.updateLastUsed(ctx, sessionID)
 	}
-	return authorization.Caller{UserID: session.UserID, SessionID: claims.ID}, nil
+	return authorization.Caller{UserID: session.UserID, SessionID: sessionID}, nil
 }
 
 // LogOut revokes the caller's session.
@@ -52,6 +51,15 @@ func (s *Service) LogOut(ctx context.Context, caller authorization.Caller) error
 	return s.DB.Write(ctx, func(tx *database.Tx) error {
 		return s.revokeSessions(tx, "id = ?", caller.SessionID)
 	})
+}
+
+// verifyToken returns the session id in token.
+func (s *Service) verifyToken(token string) (string, error) {
+	var claims jwt.RegisteredClaims
+	if _, err := tokenParser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.JWTSecret, nil }); err != nil {
+		return "", problem.New(problem.Unauthenticated)
+	}
+	return claims.ID, nil
 }
 
 // loadSession reads only UserID and LastUsedAt.

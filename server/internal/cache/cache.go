@@ -1,4 +1,4 @@
-// Package cache keeps the results of the reads that every poll repeats.
+// Package cache keeps the results of the reads that many requests repeat.
 package cache
 
 import "sync"

@@ -21,6 +21,11 @@ func (tx *Tx) QueryRow(query string, args ...any) *sql.Row {
 	return tx.Statement.ConnPool.QueryRowContext(tx.Statement.Context, query, args...)
 }
 
+// QueryRows is Tx.QueryRow for any number of rows.
+func (tx *Tx) QueryRows(query string, args ...any) (*sql.Rows, error) {
+	return tx.Statement.ConnPool.QueryContext(tx.Statement.Context, query, args...)
+}
+
 // CheckHealth returns an error unless a table can be read.
 func (db *DB) CheckHealth(ctx context.Context) error {
 	return db.QueryRow(ctx, "SELECT EXISTS (SELECT 1 FROM users)").Scan(new(bool))

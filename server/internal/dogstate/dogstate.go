@@ -35,20 +35,24 @@ func NewConflictError(tx *database.Tx, dogID string) error {
 	return stateConflict
 }
 
-// List returns, by dog id, the states of householdID's dogs and of its neighbors' dogs that are out.
-func List(tx *database.Tx, householdID string) (map[string]dto.DogState, error) {
+// ListOwn returns the states of householdID's dogs for that household.
+func ListOwn(tx *database.Tx, householdID string) ([]dto.DogState, error) {
 	var states []dto.DogState
-	err := tx.Raw(selectOwnStates+` WHERE dogs.household_id = ?
-		UNION ALL
-		SELECT id, state, state_changed_at, expected_return_at, NULL, NULL, NULL, NULL
-		FROM neighbors JOIN dogs ON dogs.household_id = neighbor_id WHERE state = ? AND neighbors.household_id = ?`,
-		householdID, dto.StateOut, householdID).Scan(&states).Error
+	if err := tx.Raw(selectOwnStates+" WHERE dogs.household_id = ?", householdID).Scan(&states).Error; err != nil {
+		return nil, fmt.Errorf("list dog states of household %s: %w", householdID, err)
+	}
+	return states, nil
+}
+
+// ListOutInCircle returns the states of circleID's dogs that are out, with only the fields that neighbors see.
+func ListOutInCircle(tx *database.Tx, circleID string) ([]dto.DogState, error) {
+	var states []dto.DogState
+	err := tx.Raw(`
+		SELECT id AS dog_id, state, state_changed_at, expected_return_at
+		FROM circle_members JOIN dogs USING (household_id) WHERE circle_id = ? AND state = ?`,
+		circleID, dto.StateOut).Scan(&states).Error
 	if err != nil {
-		return nil, fmt.Errorf("list dog states for household %s: %w", householdID, err)
+		return nil, fmt.Errorf("list dogs that are out in circle %s: %w", circleID, err)
 	}
-	statesByDogID := make(map[string]dto.DogState, len(states))
-	for _, state := range states {
-		statesByDogID[state.DogID] = state
-	}
-	return statesByDogID, nil
+	return states, nil
 }

@@ -13,7 +13,7 @@ import (
 	"yardlight/server/internal/user"
 )
 
-func (s *Service) loadProfiles(tx *database.Tx, caller authorization.Caller, ownHousehold *model.Household) (*dto.Profiles, error) {
+func (s *Service) loadProfiles(tx *database.Tx, caller authorization.Caller) (*dto.Profiles, error) {
 	account, err := authorization.RequireUser(tx, caller)
 	if err != nil {
 		return nil, err
@@ -26,8 +26,9 @@ func (s *Service) loadProfiles(tx *database.Tx, caller authorization.Caller, own
 		Neighbors:    []dto.Neighbor{},
 		TriggerLinks: []dto.TriggerLink{},
 	}
+	ownHousehold, err := authorization.FindHousehold(tx, caller)
 	if ownHousehold == nil {
-		return profiles, nil
+		return profiles, err
 	}
 	profiles.Household = new(s.Households.ToDTO(*ownHousehold, caller.UserID))
 	if profiles.Members, err = household.ListMembers(tx, *ownHousehold); err != nil {

@@ -3,18 +3,17 @@ package snapshot
 
 import (
 	"context"
+	"sync"
 
 	"yardlight/server/internal/authorization"
+	"yardlight/server/internal/cache"
 	"yardlight/server/internal/circle"
 	"yardlight/server/internal/conflict"
 	"yardlight/server/internal/database"
-	"yardlight/server/internal/dogstate"
 	"yardlight/server/internal/dto"
 	"yardlight/server/internal/household"
 	"yardlight/server/internal/message"
-	"yardlight/server/internal/model"
 	"yardlight/server/internal/plan"
-	"yardlight/server/internal/waitqueue"
 )
 
 // Service implements GET /sync.
@@ -22,47 +21,64 @@ type Service struct {
 	DB         *database.DB
 	Households *household.Service
 	Circles    *circle.Service
-	Cursors    *CursorCache
+	// Cursors holds the current cursor by user id. Delete a user's entry before signaling them.
+	Cursors *cache.Cache[string, string]
+
+	householdStatuses cache.Versioned[string, scopeStatus]
+	circleStatuses    cache.Versioned[string, scopeStatus]
 }
 
 // Get returns the sections that changed since the cursor since, or nil when none did.
 func (s *Service) Get(ctx context.Context, caller authorization.Caller, since string) (*dto.Snapshot, error) {
-	previous := parseCursor(since)
-	// Most polls find no change, so they are answered without a query.
-	cached, err := s.Cursors.Get(caller.UserID, func() (cursor, error) {
-		return scanCursor(s.DB.QueryRow(ctx, versionsQuery, caller.UserID))
+	readChanges := sync.OnceValues(func() (*dto.Snapshot, error) {
+		return database.ReadResult(ctx, s.DB, func(tx *database.Tx) (*dto.Snapshot, error) {
+			return s.loadChangedSections(tx, caller, parseCursor(since))
+		})
 	})
-	if err != nil || cached == previous {
+	// Most polls find no change, so they are answered without a query.
+	cached, err := s.Cursors.Get(caller.UserID, func() (string, error) {
+		snapshot, err := readChanges()
+		if err != nil {
+			return "", err
+		}
+		return snapshot.Cursor, nil
+	})
+	if err != nil || cached == since {
 		return nil, err
 	}
-	return database.ReadResult(ctx, s.DB, func(tx *database.Tx) (*dto.Snapshot, error) {
-		// Read the cursor again, so that it describes the same state as the sections.
-		current, err := scanCursor(tx.QueryRow(versionsQuery, caller.UserID))
-		if err != nil || current == previous {
-			return nil, err
-		}
-		return s.loadChangedSections(tx, caller, previous, current)
-	})
+	snapshot, err := readChanges()
+	if err != nil || snapshot.Cursor == since {
+		return nil, err
+	}
+	return snapshot, nil
 }
 
-func (s *Service) loadChangedSections(tx *database.Tx, caller authorization.Caller, previous, current cursor) (*dto.Snapshot, error) {
-	ownHousehold, err := authorization.FindHousehold(tx, caller)
+// ClearCaches frees the memory of the users who have stopped polling.
+func (s *Service) ClearCaches() {
+	s.Cursors.Clear()
+	s.householdStatuses.Clear()
+	s.circleStatuses.Clear()
+}
+
+func (s *Service) loadChangedSections(tx *database.Tx, caller authorization.Caller, previous cursor) (*dto.Snapshot, error) {
+	scopes, err := listScopes(tx, caller.UserID)
 	if err != nil {
 		return nil, err
 	}
+	current := computeCursor(scopes)
 	snapshot := &dto.Snapshot{Cursor: current.String()}
 	if current[profilesIndex] != previous[profilesIndex] {
-		if snapshot.Profiles, err = s.loadProfiles(tx, caller, ownHousehold); err != nil {
+		if snapshot.Profiles, err = s.loadProfiles(tx, caller); err != nil {
 			return nil, err
 		}
 	}
 	if current[dogStatusIndex] != previous[dogStatusIndex] {
-		if snapshot.DogStatus, err = loadDogStatus(tx, ownHousehold); err != nil {
+		if snapshot.DogStatus, err = s.loadDogStatus(tx, scopes); err != nil {
 			return nil, err
 		}
 	}
 	if current[plansIndex] != previous[plansIndex] {
-		if snapshot.Plans, err = loadPlans(tx, ownHousehold); err != nil {
+		if snapshot.Plans, err = loadPlans(tx, caller); err != nil {
 			return nil, err
 		}
 	}
@@ -74,21 +90,10 @@ func (s *Service) loadChangedSections(tx *database.Tx, caller authorization.Call
 	return snapshot, nil
 }
 
-func loadDogStatus(tx *database.Tx, ownHousehold *model.Household) (*dto.DogStatus, error) {
+func loadPlans(tx *database.Tx, caller authorization.Caller) ([]dto.Plan, error) {
+	ownHousehold, err := authorization.FindHousehold(tx, caller)
 	if ownHousehold == nil {
-		return &dto.DogStatus{DogStates: map[string]dto.DogState{}, WaitRequests: []dto.WaitRequest{}}, nil
-	}
-	states, err := dogstate.List(tx, ownHousehold.ID)
-	if err != nil {
-		return nil, err
-	}
-	requests, err := waitqueue.List(tx, ownHousehold.ID)
-	return &dto.DogStatus{DogStates: states, WaitRequests: requests}, err
-}
-
-func loadPlans(tx *database.Tx, ownHousehold *model.Household) ([]dto.Plan, error) {
-	if ownHousehold == nil {
-		return []dto.Plan{}, nil
+		return []dto.Plan{}, err
 	}
 	nearbyIDs, err := conflict.ListNearbyHouseholdIDs(tx, *ownHousehold)
 	if err != nil {

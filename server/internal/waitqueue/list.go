@@ -28,6 +28,18 @@ func List(tx *database.Tx, householdID string) ([]dto.WaitRequest, error) {
 	return visible, nil
 }
 
+// HasHouseholdRequests reports whether householdID has a request.
+func HasHouseholdRequests(tx *database.Tx, householdID string) (bool, error) {
+	request, err := database.FindRow[model.WaitRequest](tx.Where("household_id = ?", householdID))
+	return request != nil, err
+}
+
+// HasCircleRequests reports whether any household of circleID has a request.
+func HasCircleRequests(tx *database.Tx, circleID string) (bool, error) {
+	request, err := database.FindRow[model.WaitRequest](tx.Joins("JOIN circle_members USING (household_id)").Where("circle_id = ?", circleID))
+	return request != nil, err
+}
+
 // toDTO omits third households' dogs from a neighbor's request, since they would reveal its trigger links.
 func (q storedQueue) toDTO(index int, viewerHouseholdID string) dto.WaitRequest {
 	request := q.requests[index]

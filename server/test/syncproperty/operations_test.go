@@ -30,7 +30,7 @@ var apiOperations = map[string]func(step){
 			return
 		}
 		s.UseSession(s.VerifyCode(s.server.Mail.FindLatestCode(s.Email)))
-		s.syncAndVerify(s.t)
+		s.syncChanges(s.t)
 		// The first code sign-in revokes the password that logIn needs.
 		s.Put("/me/password", fields{"newPassword": testserver.Password})
 	},

@@ -32,7 +32,12 @@ func TestEverySnapshotChangeIsSignaledAndReturnedForOldCursor(t *testing.T) {
 		actions := map[string]func(*rapid.T){
 			"": func(t *rapid.T) {
 				for _, replica := range replicas {
-					replica.syncAndVerify(t)
+					replica.syncChanges(t)
+				}
+				// Otherwise a stale cache entry would be in both snapshots.
+				server.App.Snapshots.ClearCaches()
+				for _, replica := range replicas {
+					require.Equal(t, replica.ReadSnapshot(), replica.snapshot, "snapshot of %s", replica.Email)
 				}
 			},
 		}
