@@ -36,6 +36,9 @@ test.describe('street', () => {
     await captureScreen(page, 'home-sheet');
     await pressButton(page, 'Wait and remind me');
     await captureStatus(page, 'Biscuit is next', 'home-waiting');
+    await updateDeviceSettings(page, { airplaneMode: true });
+    await captureStatus(page, 'Last updated', 'home-waiting-offline');
+    await updateDeviceSettings(page, { airplaneMode: false });
     await bringDogIn(ada, ada.dogId);
     await captureStatus(page, 'All clear', 'home-turn');
   });
@@ -47,9 +50,10 @@ test.describe('street', () => {
     await letDogOut(sam, sam.dogId);
     await advanceClock(8);
     const page = await openDevice(await logInAccount(server, 'maya@example.com'));
+    await captureStatus(page, 'Biscuit is out', 'home-out');
+    await sam.api.updateDog(sam.dogId, { reactivity: 'high' });
     await captureStatus(page, 'Moose is out too', 'home-reverse-overlap');
     await bringDogIn(jo, jo.dogId);
-    await captureStatus(page, 'Biscuit is out', 'home-out');
     await letDogOut(ada, ada.dogId, [sam.dogId]);
     await captureStatus(page, 'Rex is out too', 'home-overlap');
     await bringDogIn(ada, ada.dogId);

@@ -26,7 +26,7 @@ func seedStreet(s *seeder) {
 	circle := s.createCircle("Alder Street", lindqvists, okafors, number14, cornerHouse)
 
 	biscuit := s.createDog(lindqvists, dto.CreateDogRequest{
-		Name: "Biscuit", Reactivity: dto.ReactivityHigh, EarShape: "floppy", Coat: "golden", Notes: "Barks along the back fence",
+		Name: "Biscuit", Reactivity: dto.ReactivityMedium, EarShape: "floppy", Coat: "golden", Notes: "Barks along the back fence",
 	})
 	olive := s.createDog(lindqvists, dto.CreateDogRequest{
 		Name: "Olive", Reactivity: dto.ReactivityLow, EarShape: "folded", Coat: "patched", Notes: "Happy with everyone",

@@ -31,3 +31,8 @@ export function createNeighborPhrase(names: string[]): DogPhrase {
 export function createOwnPhrase(names: string[]): DogPhrase {
   return createPhrase(names, `${names.length} of your dogs`);
 }
+
+/** "Biscuit", "Biscuit and Olive" or "your dogs", where a count would read as a quota. */
+export function createUncountedPhrase(names: string[]): DogPhrase {
+  return createPhrase(names, 'your dogs');
+}

@@ -4,6 +4,7 @@ import { toServerInstant } from '../../utils/clockOffset';
 import { shareResults } from '../../utils/structuralSharing';
 import { WAIT_REQUEST_DURATION_MS } from '../queueEntry';
 import type { RootState } from '../rootReducer';
+import { selectNeighborDogsById } from './circles';
 import { selectClockOffsetMs } from './connection';
 import { findConflicts, selectNearbyDogs } from './dogStates';
 import { EMPTY_ARRAY } from './empty';
@@ -22,11 +23,13 @@ export const selectWaitRequests = createSelector(
     selectServerWaitRequests,
     selectQueueEntries,
     selectNearbyDogs,
+    selectNeighborDogsById,
     selectHouseholdId,
     selectClockOffsetMs,
   ],
-  shareResults((serverRequests, entries, nearbyDogs, householdId, clockOffsetMs) => {
+  shareResults((serverRequests, entries, nearbyDogs, neighborDogs, householdId, clockOffsetMs) => {
     const requests = new Map(serverRequests.map(request => [request.dogId, request]));
+    const turnDogIds = serverRequests.flatMap(request => (request.turnEndsAt ? request.dogId : []));
     for (const { kind, dogId, pressedAt } of entries) {
       if (kind === 'letOut' || kind === 'stopWaiting') {
         requests.delete(dogId);
@@ -37,7 +40,7 @@ export const selectWaitRequests = createSelector(
           createdAt: toServerInstant(pressedAt, clockOffsetMs),
           expiresAt: toServerInstant(pressedAt + WAIT_REQUEST_DURATION_MS, clockOffsetMs),
           blockingDogIds: findConflicts(nearbyDogs, [dogId]).map(conflict => conflict.dogId),
-          precedingDogIds: [],
+          precedingDogIds: turnDogIds.filter(id => neighborDogs[id]?.overlapDogIds.includes(dogId)),
         });
       }
     }

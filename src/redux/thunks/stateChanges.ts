@@ -85,13 +85,18 @@ export function overrideConflicts(): AppThunk<PressResult> {
   };
 }
 
-/** "Wait and remind me": adds the prompt's dogs that have a conflict to the wait queue. */
-export function waitForConflicts(): AppThunk<PressResult> {
-  return (dispatch, getState) => {
-    const dogs = selectPromptBlockedDogs(getState());
+/** "Wait and remind me": adds the dogs to the wait queue, and closes any conflict prompt. */
+export function startWaiting(dogIds: string[]): AppThunk<PressResult> {
+  return dispatch => {
     dispatch(conflictPromptDismissed());
-    return dispatch(enqueueChanges(dogs.map(dog => ({ kind: 'startWaiting', dogId: dog.id }))));
+    return dispatch(enqueueChanges(dogIds.map(dogId => ({ kind: 'startWaiting', dogId }))));
   };
+}
+
+/** Starts waiting with the prompt's dogs that have a conflict. */
+export function waitForConflicts(): AppThunk<PressResult> {
+  return (dispatch, getState) =>
+    dispatch(startWaiting(selectPromptBlockedDogs(getState()).map(dog => dog.id)));
 }
 
 export function stopWaiting(dogIds: string[]): AppThunk<PressResult> {

@@ -54,7 +54,7 @@ test('a minute of ticks and idle polls re-renders only timers', async () => {
 
   await advanceClock(60_000);
 
-  expect(mockRenderedTexts).toEqual(new Set(['9:00', 'Inside · <ElapsedTime>', '<ElapsedTime>']));
+  expect(mockRenderedTexts).toEqual(new Set(['9:00', 'Inside · <ElapsedTime>', '<OutingDuration>']));
 });
 
 test('a change beyond the mounted rows re-renders only the count', async () => {
@@ -71,7 +71,7 @@ test('a dog without a conflict renders only its row and the count', async () => 
   await publishSnapshot(createLargeSnapshot('dog000'));
 
   expect(mockRenderedTexts).toEqual(
-    new Set(['Dog000', 'Dog000 House · 100–300 m', '<ElapsedTime>', 'Show more (96)']),
+    new Set(['Dog000', 'Dog000 House · 100–300 m', '<OutingDuration>', 'Show more (96)']),
   );
 });
 
@@ -87,7 +87,7 @@ test('a conflicting dog also re-renders the status card, and no dog card', async
       'Dog249',
       'May bark',
       'Dog249 House · 100–300 m',
-      '<ElapsedTime>',
+      '<OutingDuration>',
       'Show more (96)',
     ]),
   );

@@ -9,15 +9,14 @@ import { selectActiveDogs } from '../../redux/selectors/household';
 import { ActivitySummaryCard } from '../Activity/components/ActivitySummaryCard';
 import { ConflictSheet } from './components/ConflictSheet';
 import { DogCard } from './components/DogCard';
+import { SecondaryLetOutButton } from './components/GroupButtons';
 import { HomeHeader } from './components/HomeHeader';
 import { HomeStatusCard } from './components/HomeStatusCard';
 import { LoadingState } from './components/LoadingState';
 import { NearbyNow } from './components/NearbyNow';
 import { NoDogsState } from './components/NoDogsState';
-import { useLetOutParameter } from './hooks/useLetOutParameter';
 
 export function HomeScreen() {
-  useLetOutParameter();
   const hasSnapshot = useAppSelector(selectHasSnapshot);
   return (
     <>
@@ -40,6 +39,7 @@ function HomeContent() {
       {dogs.map(dog => (
         <DogCard key={dog.id} dog={dog} />
       ))}
+      <SecondaryLetOutButton />
       <NotificationBanner />
       {hasCircle ? <NearbyNow /> : <JoinCircleCard />}
       {hasDogs && <ActivitySummaryCard />}

@@ -21,6 +21,12 @@ const twoConflictsSnapshot = createSnapshot({
   neighbors,
   dogStates: [rexOut, createNeighborOutState({ dogId: 'luna' })],
 });
+const lunaTurnSnapshot = createSnapshot({
+  neighbors,
+  waitRequests: [
+    createWaitRequest({ dogId: 'luna', blockingDogIds: [], turnEndsAt: getInstant(2) }),
+  ],
+});
 
 async function openSheet({ dogIds = ['biscuit'], ...options } = {}) {
   const snapshot = createSnapshot({ dogStates: [rexOut] });
@@ -110,15 +116,28 @@ describe('while open', () => {
     expect(getEntries()).toMatchObject([{ kind: 'letOut', acknowledgedDogIds: [] }]);
   });
 
+  test('keeps the row of a dog that has come in', async () => {
+    const { publishSnapshot } = await openSheet();
+
+    await publishSnapshot(createSnapshot());
+
+    expect(screen.getByText('Rex')).toBeOnTheScreen();
+    expect(screen.getByText('Inside')).toBeOnTheScreen();
+  });
+
+  test('offers to wait for a neighbor who gets the turn', async () => {
+    const { publishSnapshot, getEntries } = await openSheet({ dogIds: ['biscuit', 'olive'] });
+    await publishSnapshot(lunaTurnSnapshot);
+
+    pressButton('Wait and remind me');
+
+    expect(getEntries()).toMatchObject([{ kind: 'startWaiting', dogId: 'biscuit' }]);
+  });
+
   test('says when the turn goes to a neighbor who waited', async () => {
     const { publishSnapshot } = await openSheet();
-    const turn = createWaitRequest({
-      dogId: 'luna',
-      blockingDogIds: [],
-      turnEndsAt: getInstant(2),
-    });
 
-    await publishSnapshot(createSnapshot({ neighbors, waitRequests: [turn] }));
+    await publishSnapshot(lunaTurnSnapshot);
 
     expect(screen.getByText('Luna waited, so it’s their turn until 7:44.')).toBeOnTheScreen();
   });

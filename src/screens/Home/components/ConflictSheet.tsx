@@ -3,7 +3,6 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect } from 'react';
 import { Button } from '../../../components/Button/Button';
-import { ButtonRow } from '../../../components/ButtonRow/ButtonRow';
 import { Sheet } from '../../../components/Sheet/Sheet';
 import { useFormatTime } from '../../../hooks/useFormatTime';
 import { usePlatform } from '../../../hooks/usePlatform';
@@ -11,7 +10,12 @@ import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectPromptConflicts } from '../../../redux/selectors/conflictPrompt';
 import { selectConflictPrompt } from '../../../redux/selectors/queue';
 import { conflictPromptDismissed } from '../../../redux/slices/stateChangeQueueSlice';
-import { overrideConflicts, waitForConflicts } from '../../../redux/thunks/stateChanges';
+import {
+  overrideConflicts,
+  startWaiting,
+  waitForConflicts,
+} from '../../../redux/thunks/stateChanges';
+import type { Conflict } from '../../../types/api';
 import { useAskHousehold } from '../hooks/useAskHousehold';
 import { useDispatchPress } from '../hooks/useDispatchPress';
 import { useTimedSelector } from '../hooks/useTimedSelector';
@@ -21,11 +25,11 @@ import { ExpandableListCard } from './ExpandableListCard';
 import { NearbyDogRow } from './NearbyDogRow';
 
 export function ConflictSheet() {
-  const isOpen = useAppSelector(state => selectConflictPrompt(state) !== null);
-  return isOpen ? <OpenConflictSheet /> : null;
+  const prompt = useAppSelector(selectConflictPrompt);
+  return prompt && <OpenConflictSheet initialConflicts={prompt.conflicts} />;
 }
 
-function OpenConflictSheet() {
+function OpenConflictSheet({ initialConflicts }: { initialConflicts: Conflict[] }) {
   const dispatch = useAppDispatch();
   const dispatchPress = useDispatchPress();
   const { haptics } = usePlatform();
@@ -33,11 +37,15 @@ function OpenConflictSheet() {
   const status = useTimedSelector(selectPromptStatus);
   const conflicts = useAppSelector(selectPromptConflicts);
   const hasInsideDog = status.ownDogs.length > 0;
+  const hasConflict = conflicts.length > 0;
+  const turn = hasConflict ? undefined : status.neighborTurn;
 
   const closeSheet = () => dispatch(conflictPromptDismissed());
   const confirmLetOut = () => dispatchPress(overrideConflicts());
+  const confirmWait = () =>
+    dispatchPress(turn ? startWaiting(turn.ownDogs.map(dog => dog.id)) : waitForConflicts());
   const { askHousehold, pickerSheet } = useAskHousehold(
-    conflicts.map(conflict => ({ ...conflict, name: conflict.dogName })),
+    turn?.neighborDogs ?? conflicts.map(conflict => ({ ...conflict, name: conflict.dogName })),
     closeSheet,
   );
 
@@ -54,24 +62,9 @@ function OpenConflictSheet() {
   if (pickerSheet) {
     return pickerSheet;
   }
-  const description = describePrompt(status, formatInstant);
-  if (conflicts.length === 0) {
-    // One row, where "Go anyway" was: a late press on another choice cannot let a dog out.
-    const buttons = (
-      <ButtonRow>
-        <Button label="Not now" variant="outline" onPress={closeSheet} />
-        <Button label="Let out" icon={DoorOpen} onPress={confirmLetOut} />
-      </ButtonRow>
-    );
-    return <Sheet {...description} onClose={closeSheet} footer={buttons} />;
-  }
-  const choices = (
+  const waitChoices = (
     <>
-      <Button
-        label="Wait and remind me"
-        icon={BellRing}
-        onPress={() => dispatchPress(waitForConflicts())}
-      />
+      <Button label="Wait and remind me" icon={BellRing} onPress={confirmWait} />
       <Button
         label="Ask them"
         icon={MessageCircle}
@@ -79,14 +72,33 @@ function OpenConflictSheet() {
         disabled={status.connectionStatus === 'offline'}
         onPress={askHousehold}
       />
-      <Button label="Go anyway" variant="outline" onPress={confirmLetOut} />
+      <Button key="letOut" label="Go anyway" variant="outline" onPress={confirmLetOut} />
+    </>
+  );
+  // "Let out" takes the position and the key of "Go anyway", so that a press during the change
+  // lets a dog out only if it was meant to.
+  const clearChoices = (
+    <>
+      <Button key="close" label="Not now" variant="outline" onPress={closeSheet} />
+      <Button key="letOut" label="Let out" icon={DoorOpen} onPress={confirmLetOut} />
     </>
   );
   return (
-    <Sheet {...description} onClose={closeSheet} footer={choices}>
+    <Sheet
+      {...describePrompt(status, formatInstant)}
+      onClose={closeSheet}
+      footer={hasConflict || turn ? waitChoices : clearChoices}
+    >
       <ExpandableListCard
-        items={conflicts}
-        renderItem={conflict => <NearbyDogRow key={conflict.dogId} dog={conflict} hasConflict />}
+        items={hasConflict ? conflicts : initialConflicts}
+        renderItem={dog => (
+          <NearbyDogRow
+            key={dog.dogId}
+            dog={dog}
+            hasConflict={hasConflict}
+            isInside={!hasConflict}
+          />
+        )}
         isInset
       />
     </Sheet>

@@ -18,6 +18,15 @@ const WAITING_FOR_REX = {
   dogStates: [createNeighborOutState()],
   waitRequests: [createWaitRequest()],
 };
+const rexRequest = createWaitRequest({
+  dogId: 'rex',
+  householdId: 'okafors',
+  blockingDogIds: ['biscuit'],
+});
+const REX_HAS_TURN = {
+  waitRequests: [{ ...rexRequest, blockingDogIds: [], turnEndsAt: getInstant(2) }],
+};
+const threeDogs = ['biscuit', 'olive', 'pip'].map(id => createDog({ id }));
 
 function renderCard(overrides = {}, options = {}) {
   return renderScreen(HomeStatusCard, { snapshot: createSnapshot(overrides), ...options });
@@ -70,7 +79,6 @@ describe('group buttons', () => {
     createOwnOutState(),
     createOwnOutState({ dogId: 'olive', outingId: 'outing-2' }),
   ];
-  const threeDogs = ['biscuit', 'olive', 'pip'].map(id => createDog({ id }));
 
   test.each([
     ['Let both out', 'letOut', ['biscuit', 'olive'], {}],
@@ -87,18 +95,68 @@ describe('group buttons', () => {
     );
   });
 
-  test("stay when a neighbor's dog goes out", async () => {
-    const { publishSnapshot } = await renderCard();
-
-    await publishSnapshot(createSnapshot({ dogStates: [createNeighborOutState()] }));
-
-    expect(screen.getByRole('button', { name: 'Let both out' })).toBeOnTheScreen();
-  });
-
   test('are absent with one dog', async () => {
     await renderCard({ dogs: [createDog()] });
 
     expect(screen.queryByRole('button')).toBeNull();
+  });
+});
+
+describe('the advice of an amber card', () => {
+  const REX_IS_OUT = { dogStates: [createNeighborOutState()] };
+
+  test('replaces "Let both out"', async () => {
+    await renderCard(REX_IS_OUT);
+
+    expect(screen.getByRole('button')).toHaveTextContent('Wait and remind me');
+  });
+
+  test('adds no button with one dog', async () => {
+    await renderCard({ ...REX_IS_OUT, dogs: [createDog()] });
+
+    expect(screen.queryByRole('button')).toBeNull();
+  });
+
+  test('queues a wait request only for the dog with a conflict', async () => {
+    const { store } = await renderCard(REX_IS_OUT);
+
+    fireEvent.press(screen.getByText('Wait and remind me'));
+
+    expect(selectQueueEntries(store.getState())).toMatchObject([
+      { kind: 'startWaiting', dogId: 'biscuit' },
+    ]);
+  });
+
+  test("waits behind a neighbor's turn before the server has answered", async () => {
+    await renderCard(REX_HAS_TURN);
+
+    fireEvent.press(screen.getByText('Wait and remind me'));
+
+    expect(screen.getByText(/Biscuit is after Rex/)).toBeOnTheScreen();
+  });
+
+  test('addresses a message to the household whose plan starts soon', async () => {
+    const { getCurrentRoute } = await renderCard({
+      plans: [createPlan({ dogId: 'rex', householdId: 'okafors', startTime: '07:45' })],
+    });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Message them' }));
+
+    expect(getCurrentRoute().params).toEqual({ toHouseholdId: 'okafors' });
+  });
+
+  test('brings in the dog that a neighbor waits for', async () => {
+    const { store } = await renderCard({
+      dogs: threeDogs,
+      dogStates: [createOwnOutState()],
+      waitRequests: [rexRequest],
+    });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Bring in' }));
+
+    expect(selectQueueEntries(store.getState())).toMatchObject([
+      { kind: 'bringIn', dogId: 'biscuit' },
+    ]);
   });
 });
 
@@ -148,6 +206,14 @@ describe('waiting', () => {
     expect(
       screen.getByText('Biscuit is waiting. You’re offline, so check back at 7:52.'),
     ).toBeOnTheScreen();
+  });
+
+  test('keeps both buttons when the connection drops', async () => {
+    const { setOffline } = await renderCard(WAITING_FOR_REX);
+
+    await setOffline(true);
+
+    expect(screen.getAllByRole('button')).toHaveLength(2);
   });
 
   test('expires offline', async () => {

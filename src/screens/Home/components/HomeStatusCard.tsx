@@ -16,7 +16,7 @@ import { useFormatTime } from '../../../hooks/useFormatTime';
 import { useTimedSelector } from '../hooks/useTimedSelector';
 import type { Status } from '../status/deriveStatus';
 import { describeStatus } from '../status/describeStatus';
-import { selectStatus, selectWaitingDogIds } from '../status/selectors';
+import { selectStatus, selectWaits } from '../status/selectors';
 import { GroupButtons } from './GroupButtons';
 import { WaitButtons } from './WaitButtons';
 
@@ -40,14 +40,10 @@ const APPEARANCES: Record<Status['kind'], { tone: Tone; icon: LucideIcon }> = {
 export function HomeStatusCard() {
   const { formatInstant } = useFormatTime();
   const status = useTimedSelector(selectStatus);
-  const waitingDogIds = useTimedSelector(selectWaitingDogIds);
+  const waits = useTimedSelector(selectWaits);
   return (
     <StatusCard {...APPEARANCES[status.kind]} {...describeStatus(status, formatInstant)}>
-      {waitingDogIds.length > 0 ? (
-        <WaitButtons status={status} waitingDogIds={waitingDogIds} />
-      ) : (
-        <GroupButtons />
-      )}
+      {waits.length > 0 ? <WaitButtons waits={waits} /> : <GroupButtons />}
     </StatusCard>
   );
 }

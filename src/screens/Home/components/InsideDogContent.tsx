@@ -9,14 +9,14 @@ import type { Dog, DogState } from '../../../types/api';
 import { useDispatchPress } from '../hooks/useDispatchPress';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useTimedSelector } from '../hooks/useTimedSelector';
-import { selectWaitingDogIds } from '../status/selectors';
+import { selectWaits } from '../status/selectors';
 import { DogSummary } from './DogSummary';
 
 export function InsideDogContent({ dog, dogState }: { dog: Dog; dogState: DogState }) {
   const dispatchPress = useDispatchPress();
   const isNarrow = useIsNarrow();
   const isWaiting = useTimedSelector((state, now) =>
-    selectWaitingDogIds(state, now).includes(dog.id),
+    selectWaits(state, now).some(wait => wait.dog.id === dog.id),
   );
   return (
     <View style={styles.row}>

@@ -17,15 +17,12 @@ const MAX_INLINE_NAME_LENGTH = 16;
 interface NearbyDogRowProps {
   dog: Conflict;
   hasConflict: boolean;
+  isInside?: boolean;
 }
 
-export const NearbyDogRow = memo(({ dog, hasConflict }: NearbyDogRowProps) => {
+export const NearbyDogRow = memo(({ dog, hasConflict, isInside }: NearbyDogRowProps) => {
   const hasTwoLines = useIsNarrow() || dog.householdName.length > MAX_INLINE_NAME_LENGTH;
   const details = [dog.householdName, DISTANCE_BAND_LABELS[dog.distanceBand]];
-  // Offline, the dog may be inside by now, so its time stops at the last sync.
-  const offlineSince = useAppSelector(state =>
-    selectIsOffline(state) ? selectLastSyncedAt(state) : null,
-  );
   return (
     <Row
       leading={<DogAvatar dog={dog} />}
@@ -34,13 +31,21 @@ export const NearbyDogRow = memo(({ dog, hasConflict }: NearbyDogRowProps) => {
       subtitle={details.join(hasTwoLines ? '\n' : ' · ')}
       trailing={
         <Text variant="rowTitle">
-          {offlineSince === null ? (
-            <ElapsedTime since={dog.stateChangedAt} />
-          ) : (
-            formatDuration(offlineSince - Date.parse(dog.stateChangedAt))
-          )}
+          {isInside ? 'Inside' : <OutingDuration startedAt={dog.stateChangedAt} />}
         </Text>
       }
     />
   );
 });
+
+/** Offline, the dog may be inside by now, so its time stops at the last sync. */
+function OutingDuration({ startedAt }: { startedAt: string }) {
+  const offlineSince = useAppSelector(state =>
+    selectIsOffline(state) ? selectLastSyncedAt(state) : null,
+  );
+  return offlineSince === null ? (
+    <ElapsedTime since={startedAt} />
+  ) : (
+    formatDuration(offlineSince - Date.parse(startedAt))
+  );
+}

@@ -3,42 +3,32 @@ import { ButtonRow } from '../../../components/ButtonRow/ButtonRow';
 import { letDogsOut, stopWaiting } from '../../../redux/thunks/stateChanges';
 import { useAskHousehold } from '../hooks/useAskHousehold';
 import { useDispatchPress } from '../hooks/useDispatchPress';
-import type { Status } from '../status/deriveStatus';
+import { listAwaitedDogs, type Wait } from '../status/waitQueue';
 
-interface WaitButtonsProps {
-  status: Status;
-  waitingDogIds: string[];
-}
+const getDogIds = (waits: Wait[]) => waits.map(wait => wait.dog.id);
 
-function getAwaitedDogs(status: Status) {
-  if (status.kind !== 'waiting') {
-    return [];
-  }
-  return status.blockingDogs.length > 0 ? status.blockingDogs : status.precedingDogs;
-}
-
-export function WaitButtons({ status, waitingDogIds }: WaitButtonsProps) {
+/** Always two buttons, so that a failed sync cannot move "Stop waiting" under a press. */
+export function WaitButtons({ waits }: { waits: Wait[] }) {
   const dispatchPress = useDispatchPress();
-  const awaitedDogs = getAwaitedDogs(status);
-  const { askHousehold, pickerSheet } = useAskHousehold(awaitedDogs);
+  const { askHousehold, pickerSheet } = useAskHousehold(listAwaitedDogs(waits));
+  const clearWaits = waits.filter(wait => wait.isClear);
   return (
     <>
       <ButtonRow>
-        {awaitedDogs.length > 0 && (
-          <Button label="Ask them" variant="surface" size="compact" onPress={askHousehold} />
-        )}
-        {status.kind === 'ownTurn' && (
+        {clearWaits.length > 0 ? (
           <Button
             label="Let out"
             size="compact"
-            onPress={() => dispatchPress(letDogsOut(status.ownDogs.map(dog => dog.id)))}
+            onPress={() => dispatchPress(letDogsOut(getDogIds(clearWaits)))}
           />
+        ) : (
+          <Button label="Ask them" variant="surface" size="compact" onPress={askHousehold} />
         )}
         <Button
           label="Stop waiting"
           variant="surface"
           size="compact"
-          onPress={() => dispatchPress(stopWaiting(waitingDogIds))}
+          onPress={() => dispatchPress(stopWaiting(getDogIds(waits)))}
         />
       </ButtonRow>
       {pickerSheet}

@@ -100,10 +100,16 @@ describe('wait queue', () => {
     expect(deriveWith({ waitRequests, nearbyDogs: [nearbyRex] }).kind).toBe('conflict');
   });
 
-  test("ignores a neighbor's request once the blocking dog is inside", () => {
+  test('gives a waiting neighbor the turn after a bring-in that has not synced', () => {
     const waitRequests = [createWaitRequest({ dogId: 'rex', blockingDogIds: ['biscuit'] })];
 
-    expect(deriveWith({ waitRequests }).kind).toBe('clear');
+    expect(deriveWith({ waitRequests }).kind).toBe('neighborTurn');
+  });
+
+  test('shows a neighbor with the turn as waiting after a let-out that has not synced', () => {
+    const input = { waitRequests: [lunaTurn], insideDogs: [olive], outDogs: [biscuit] };
+
+    expect(deriveWith(input).kind).toBe('neighborWaiting');
   });
 
   test("ignores a neighbor's turn at turnEndsAt", () => {

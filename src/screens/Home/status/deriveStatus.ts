@@ -3,7 +3,13 @@ import { findConflicts, type NearbyDog } from '../../../redux/selectors/dogState
 import type { ConnectionStatus } from '../../../redux/slices/connectionSlice';
 import type { Conflict, Dog } from '../../../types/api';
 import { DAY_MS, MINUTE_MS } from '../../../utils/duration';
-import { findNeighborTurn, listWaits, type NeighborTurn, type WaitQueue } from './waitQueue';
+import {
+  findNeighborTurn,
+  findNeighborWait,
+  listWaits,
+  type NeighborTurn,
+  type WaitQueue,
+} from './waitQueue';
 
 const PLAN_WARNING_MS = 10 * MINUTE_MS;
 /** A plan counts this long past its start, when its dog is most likely to go out. */
@@ -136,18 +142,8 @@ function findOverlapStatus(
 }
 
 function findNeighborWaitingStatus(input: StatusInput, now: number): Status | undefined {
-  const { outDogs, waitRequests, neighborDogsById } = input;
-  const requests = waitRequests.filter(
-    ({ expiresAt, blockingDogIds }) =>
-      Date.parse(expiresAt) > now && outDogs.some(dog => blockingDogIds.includes(dog.id)),
-  );
-  const neighborDogs = requests.flatMap(({ dogId }) => neighborDogsById[dogId] ?? []);
-  if (neighborDogs.length === 0) {
-    return undefined;
-  }
-  const ownDogIds = requests.flatMap(request => request.blockingDogIds);
-  const ownDogs = outDogs.filter(dog => ownDogIds.includes(dog.id));
-  return { kind: 'neighborWaiting', ownDogs, neighborDogs };
+  const wait = findNeighborWait(input, input.outDogs, now);
+  return wait && { kind: 'neighborWaiting', ...wait };
 }
 
 function findOwnTurnStatus(input: StatusInput, now: number): Status | undefined {

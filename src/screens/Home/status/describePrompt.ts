@@ -1,8 +1,13 @@
 import type { ConnectionStatus } from '../../../redux/slices/connectionSlice';
 import type { Dog } from '../../../types/api';
+import {
+  createNeighborPhrase,
+  createOwnPhrase,
+  createUncountedPhrase,
+  getNames,
+} from '../../../utils/dogPhrases';
 import { formatCount } from '../../../utils/text';
-import type { Description, FormatInstant } from './describeStatus';
-import { createNeighborPhrase, createOwnPhrase, getNames } from '../../../utils/dogPhrases';
+import { formatNeighborTurn, type Description, type FormatInstant } from './describeStatus';
 import type { NeighborTurn } from './waitQueue';
 
 export interface PromptStatus {
@@ -56,9 +61,8 @@ function formatClearedMessage(status: PromptStatus, formatInstant: FormatInstant
     return 'That may have changed since the last update.';
   }
   if (status.neighborTurn) {
-    const { neighborDogs, turnEndsAt } = status.neighborTurn;
-    const names = createNeighborPhrase(getNames(neighborDogs)).text;
-    return `${names} waited, so it’s their turn until ${formatInstant(turnEndsAt)}.`;
+    const { text } = createNeighborPhrase(getNames(status.neighborTurn.neighborDogs));
+    return formatNeighborTurn(text, status.neighborTurn, formatInstant);
   }
-  return `${createOwnPhrase(getNames(status.ownDogs)).text} can go out now.`;
+  return `It’s clear for ${createUncountedPhrase(getNames(status.ownDogs)).text} now.`;
 }

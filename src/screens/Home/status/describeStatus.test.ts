@@ -39,6 +39,11 @@ test.each([
     { kind: 'overlap', ownDogs: [biscuit], neighborDogNames: ['Rex', 'Luna'] },
   ],
   [
+    'Rex is out too',
+    'Bringing your dogs in would help keep things calm.',
+    { kind: 'overlap', ownDogs: Array(10).fill(biscuit), neighborDogNames: ['Rex'] },
+  ],
+  [
     'Moose is out too',
     'Keep an ear out in case Biscuit barks.',
     { kind: 'reverseOverlap', ownDogs: [biscuit], neighborDogNames: ['Moose'] },
@@ -90,6 +95,11 @@ test.each([
     'Luna is next',
     'They waited, so it’s their turn until 7:42.',
     { kind: 'neighborTurn', neighborDogs: [luna], turnEndsAt: NOW },
+  ],
+  [
+    'Rex is next',
+    'They waited, so it’s their turn now.',
+    { kind: 'neighborTurn', neighborDogs: [rex] },
   ],
   [
     'No neighbors in range',

@@ -1,6 +1,12 @@
+import {
+  createNeighborPhrase,
+  createOwnPhrase,
+  createUncountedPhrase,
+  getNames,
+} from '../../../utils/dogPhrases';
 import { formatCount } from '../../../utils/text';
 import type { PlanStart, Status } from './deriveStatus';
-import { createNeighborPhrase, createOwnPhrase, getNames } from '../../../utils/dogPhrases';
+import type { NeighborTurn } from './waitQueue';
 
 export interface Description {
   title: string;
@@ -32,7 +38,7 @@ export function describeStatus(status: Status, formatInstant: FormatInstant): De
     case 'neighborTurn':
       return {
         title: `${createNeighborPhrase(getNames(status.neighborDogs)).withVerb} next`,
-        message: `They waited, so it’s their turn until ${formatInstant(status.turnEndsAt)}.`,
+        message: formatNeighborTurn('They', status, formatInstant),
       };
     case 'noNeighborInRange':
       return status.hasNeighbor
@@ -54,11 +60,20 @@ export function describeStatus(status: Status, formatInstant: FormatInstant): De
         title: `${createOwnPhrase(getNames(status.ownDogs)).withVerb} out`,
         message: status.plan
           ? `All calm. ${formatPlan(status.plan, formatInstant)}`
-          : 'All calm, and nobody is waiting.',
+          : 'All calm, and nobody is waiting for you.',
       };
     case 'clear':
       return { title: 'All clear', message: formatClearMessage(status, formatInstant) };
   }
+}
+
+export function formatNeighborTurn(
+  subject: string,
+  { turnEndsAt }: NeighborTurn,
+  formatInstant: FormatInstant,
+): string {
+  const period = turnEndsAt ? `until ${formatInstant(turnEndsAt)}` : 'now';
+  return `${subject} waited, so it’s their turn ${period}.`;
 }
 
 function formatLastSync(
@@ -98,7 +113,7 @@ function describeOffline(status: StatusOf<'offline'>, formatInstant: FormatInsta
 }
 
 function describeOverlap(status: StatusOf<'overlap' | 'reverseOverlap'>): Description {
-  const { text, isPlural } = createOwnPhrase(getNames(status.ownDogs));
+  const { text, isPlural } = createUncountedPhrase(getNames(status.ownDogs));
   return {
     title: `${createNeighborPhrase(status.neighborDogNames).withVerb} out too`,
     message:
@@ -114,7 +129,7 @@ function describeNeighborWaiting(status: StatusOf<'neighborWaiting'>): Descripti
   const recipients = isOneHousehold ? householdName : 'Your neighbors';
   return {
     title: `${createNeighborPhrase(getNames(status.neighborDogs)).withVerb} waiting`,
-    message: `${recipients} will hear as soon as ${createOwnPhrase(getNames(status.ownDogs)).withVerb} in.`,
+    message: `${recipients} will hear as soon as ${createUncountedPhrase(getNames(status.ownDogs)).withVerb} in.`,
   };
 }
 

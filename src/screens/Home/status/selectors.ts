@@ -16,6 +16,7 @@ import { isInRange } from '../../../utils/distanceBand';
 import { HOUR_MS } from '../../../utils/duration';
 import { expandOccurrences } from '../../../utils/planOccurrences';
 import { shareResults } from '../../../utils/structuralSharing';
+import { getAdvice } from './advice';
 import {
   computeExpectedReturnMin,
   deriveStatus,
@@ -65,8 +66,12 @@ export const selectStatus = shareResults((state: RootState, now: number) => {
   return deriveStatus(input, now);
 });
 
-export const selectWaitingDogIds = shareResults((state: RootState, now: number) =>
-  listWaits(selectWaitQueue(state), selectInsideDogs(state), now).map(wait => wait.dog.id),
+export const selectAdvice = shareResults((state: RootState, now: number) =>
+  getAdvice(selectStatus(state, now)),
+);
+
+export const selectWaits = shareResults((state: RootState, now: number) =>
+  listWaits(selectWaitQueue(state), selectInsideDogs(state), now),
 );
 
 export const selectPromptStatus = shareResults((state: RootState, now: number): PromptStatus => {
