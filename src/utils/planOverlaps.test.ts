@@ -6,7 +6,7 @@ import { DAY_MS, MINUTE_MS } from './duration';
 import { padInterval } from './intervals';
 import { expandOccurrences, hasIntersection } from './planOccurrences';
 import { findNearestClearTimes, findOverlappingPlans } from './planOverlaps';
-import { formatTimeOfDay } from './timeOfDay';
+import { formatTimeOfDay, parseTimeOfDay } from './timeOfDay';
 
 const SATURDAY = '2027-01-09';
 
@@ -91,6 +91,18 @@ describe('findNearestClearTimes', () => {
     ]);
   });
 
+  test('skips a time that a one-time plan takes months ahead', () => {
+    const junePlan = { repeat: 'none', date: '2027-06-01', startTime: '07:15', durationMin: 45 };
+
+    expect(findClearTimes({}, {}, junePlan)).toEqual(['08:30', '08:45', '09:00']);
+  });
+
+  test('moves a daily draft across midnight when that is nearest', () => {
+    const latePlan = { startTime: '23:00', durationMin: 60 };
+
+    expect(findClearTimes({ startTime: '23:55' }, latePlan)).toEqual(['00:05', '00:20', '00:35']);
+  });
+
   test('returns nothing when the whole day is taken', () => {
     const hourlyPlans = Array.from({ length: 24 }, (_, hour) => ({
       startTime: formatTimeOfDay(hour * 60),
@@ -133,6 +145,27 @@ describe('against a full expansion of 30 days', () => {
         expect(new Set(findOverlappingPlans(draft, plans, NOW))).toEqual(
           findByExpansion(draft, plans, 0),
         );
+      }),
+      parameters,
+    );
+  });
+
+  test('no clear time is nearer than the nearest one offered', () => {
+    const weekdaysDraftArbitrary = draftArbitrary.filter(draft => draft.repeat === 'weekdays');
+    fc.assert(
+      fc.property(weekdaysDraftArbitrary, plansArbitrary, (draft, plans) => {
+        const getShift = time => Math.abs(parseTimeOfDay(time) - parseTimeOfDay(draft.startTime));
+        const offeredShift = Math.min(...findNearestClearTimes(draft, plans, NOW).map(getShift));
+
+        const nearerClearTimes = Array.from({ length: 288 }, (_, index) =>
+          formatTimeOfDay(index * 5),
+        )
+          .filter(startTime => getShift(startTime) < offeredShift)
+          .filter(
+            startTime => findByExpansion({ ...draft, startTime }, plans, 5 * MINUTE_MS).size === 0,
+          );
+
+        expect(nearerClearTimes).toEqual([]);
       }),
       parameters,
     );

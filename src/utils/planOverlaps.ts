@@ -100,6 +100,12 @@ function listClearStartTimes(
   return [...candidates].map(({ startTime }) => startTime);
 }
 
+/** Only a daily plan keeps its days when its start moves across midnight. */
+function computeShiftMin({ startTime, repeat }: PlanDraft, targetMinute: number): number {
+  const shiftMin = Math.abs(targetMinute - parseTimeOfDay(startTime));
+  return repeat === 'daily' ? Math.min(shiftMin, MINUTES_PER_DAY - shiftMin) : shiftMin;
+}
+
 /**
  * Returns up to 3 HH:mm values nearest to draft.startTime, in ascending order. On every day on
  * which draft occurs, each leaves 5 minutes to the plans of all conflicting dogs.
@@ -109,10 +115,9 @@ export function findNearestClearTimes(
   neighborPlans: NeighborPlanDetails[],
   nowMs: number,
 ): string[] {
-  const draftMinute = parseTimeOfDay(draft.startTime);
   const nearestFirst = listClearStartTimes(draft, neighborPlans, nowMs)
     .map(parseTimeOfDay)
-    .sort((first, second) => Math.abs(first - draftMinute) - Math.abs(second - draftMinute));
+    .sort((first, second) => computeShiftMin(draft, first) - computeShiftMin(draft, second));
   const spacedMinutes: number[] = [];
   for (const minute of nearestFirst) {
     if (spacedMinutes.every(other => Math.abs(other - minute) >= CLEAR_TIME_SPACING_MIN)) {
