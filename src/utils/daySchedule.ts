@@ -1,12 +1,7 @@
 import type { NeighborPlanDetails, OwnPlanDetails } from '../redux/selectors/planDetails';
 import { compareStarts, containsInstant, getIntersection, mergeIntervals } from './intervals';
 import { expandOccurrences, hasIntersection, type Occurrence } from './planOccurrences';
-import {
-  layOutColumn,
-  type ColumnLayout,
-  type ConflictLevel,
-  type TimelineBlock,
-} from './timelineLayout';
+import { layOutBlocks, type ConflictLevel, type TimelineBlock } from './timelineLayout';
 import type { Interval } from './timeZone';
 
 /** An own occurrence, and the occurrences of conflicting dogs that intersect it. */
@@ -17,8 +12,8 @@ export interface PlanOverlap {
 
 export interface DaySchedule {
   day: Interval;
-  ownColumn: ColumnLayout;
-  neighborColumn: ColumnLayout;
+  ownBlocks: TimelineBlock[];
+  neighborBlocks: TimelineBlock[];
   /** Sorted by the start of the own occurrence. */
   overlaps: PlanOverlap[];
   /** The union of the times at which an own dog and a conflicting dog are both planned out. */
@@ -68,8 +63,8 @@ export function buildDaySchedule(
   for (const { own, neighbors } of overlaps) {
     [own, ...neighbors].forEach(occurrence => conflictLevels.set(occurrence, 'overlap'));
   }
-  const [ownColumn, neighborColumn] = [ownOccurrences, neighborOccurrences].map(occurrences =>
-    layOutColumn(
+  const [ownBlocks, neighborBlocks] = [ownOccurrences, neighborOccurrences].map(occurrences =>
+    layOutBlocks(
       occurrences.map(occurrence => ({
         conflictLevel: conflictLevels.get(occurrence) ?? 'none',
         ...occurrence,
@@ -83,7 +78,7 @@ export function buildDaySchedule(
       mergeIntervals(neighbors).map(interval => getIntersection(own, interval)),
     ),
   ).map(interval => getIntersection(interval, day));
-  return { day, ownColumn, neighborColumn, overlaps, overlapIntervals };
+  return { day, ownBlocks, neighborBlocks, overlaps, overlapIntervals };
 }
 
 /** Returns the overlaps that have not ended at nowMs, then those that have ended but will repeat. */
@@ -102,20 +97,18 @@ export function listAvoidableOverlaps(overlaps: PlanOverlap[], nowMs: number): P
     .sort((first, second) => Number(hasEnded(first.own)) - Number(hasEnded(second.own)));
 }
 
-/** Returns the blocks of every lane, sorted by startMs. */
-export function listBlocks({ ownColumn, neighborColumn }: DaySchedule): TimelineBlock[] {
-  return [ownColumn, neighborColumn]
-    .flatMap(({ planBlocks, overflowBlocks }) => [...planBlocks, ...overflowBlocks])
-    .sort(compareStarts);
+/** Returns the blocks of both columns, sorted by startMs. */
+export function listBlocks({ ownBlocks, neighborBlocks }: DaySchedule): TimelineBlock[] {
+  return [...ownBlocks, ...neighborBlocks].sort(compareStarts);
 }
 
 /** Today opens at nowMs, and any other day at its first block, an own one if there is any. */
 export function getOpeningInstant(schedule: DaySchedule, nowMs: number): number {
-  const { day, ownColumn } = schedule;
+  const { day, ownBlocks } = schedule;
   if (containsInstant(day, nowMs)) {
     return nowMs;
   }
-  return (ownColumn.planBlocks.at(0) ?? listBlocks(schedule).at(0) ?? day).startMs;
+  return (ownBlocks.at(0) ?? listBlocks(schedule).at(0) ?? day).startMs;
 }
 
 /** While no block is visible, returns the next one, or the last one when none follows. */

@@ -31,6 +31,20 @@ export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
   return merged;
 }
 
+/** Returns the parts of interval outside excluded, which must be disjoint and sorted by startMs. */
+export function subtractIntervals(interval: Interval, excluded: readonly Interval[]): Interval[] {
+  const parts: Interval[] = [];
+  let { startMs } = interval;
+  for (const other of excluded) {
+    if (other.endMs > startMs && other.startMs < interval.endMs) {
+      parts.push({ startMs, endMs: other.startMs });
+      startMs = other.endMs;
+    }
+  }
+  parts.push({ startMs, endMs: interval.endMs });
+  return parts.filter(part => part.startMs < part.endMs);
+}
+
 /** Returns consecutive intervals of at most maxDurationMs that cover interval. */
 export function splitInterval({ startMs, endMs }: Interval, maxDurationMs: number): Interval[] {
   return Array.from({ length: Math.ceil((endMs - startMs) / maxDurationMs) }, (_, index) => ({

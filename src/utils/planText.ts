@@ -46,9 +46,16 @@ export function formatTimeZone(timeZone: string): string {
   return `${timeZone.replace(/.*\//, '').replaceAll('_', ' ')} time`;
 }
 
+/** Lists each dog once, in the order of its first plan. */
+export function listPlannedDogs<DogPlan extends { dog: { id: string } }>(
+  plans: DogPlan[],
+): DogPlan['dog'][] {
+  return [...new Map(plans.map(({ dog }) => [dog.id, dog])).values()];
+}
+
 /** Names each dog once: "Rex and Pip", "Rex, Pip and 4 more". */
 export function summarizeDogNames(plans: { dog: { id: string; name: string } }[]): string {
-  const names = [...new Map(plans.map(({ dog }) => [dog.id, dog.name])).values()];
+  const names = listPlannedDogs(plans).map(dog => dog.name);
   if (names.length <= MAX_LISTED_NAMES) {
     return joinNames(names);
   }

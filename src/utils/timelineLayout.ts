@@ -1,13 +1,13 @@
 import type { NeighborPlanDetails, OwnPlanDetails } from '../redux/selectors/planDetails';
 import { MINUTE_MS } from './duration';
-import { compareStarts, getIntersection } from './intervals';
+import { compareStarts, getIntersection, subtractIntervals } from './intervals';
 import { hasIntersection, type Occurrence } from './planOccurrences';
 import type { Interval } from './timeZone';
 
 /** A shorter occurrence is drawn this long, which the timeline scales to a full touch target. */
 export const MIN_BLOCK_DURATION_MS = 15 * MINUTE_MS;
-/** An entry that starts this long after an overflow block opens a new one, which ends any chain. */
-const OVERFLOW_WINDOW_MS = 30 * MINUTE_MS;
+/** An entry that starts this long after a block opens a new one, which ends any chain. */
+const GROUP_WINDOW_MS = 30 * MINUTE_MS;
 
 /** conflict: the dog conflicts with an own dog. overlap: they are also planned out together. */
 export type ConflictLevel = 'overlap' | 'conflict' | 'none';
@@ -24,16 +24,8 @@ export interface NeighborEntry extends TimelineEntry {
 
 /** The interval is the drawn extent, which can differ from the times of the entries. */
 export interface TimelineBlock extends Interval {
-  /** Highest conflict level first. */
+  /** Every entry that is drawn during the block, highest conflict level first. */
   entries: TimelineEntry[];
-}
-
-/** Two lanes, each of disjoint blocks sorted by startMs. */
-export interface ColumnLayout {
-  /** Each holds the dogs of one household that have identical times. */
-  planBlocks: TimelineBlock[];
-  /** Each holds the entries that are planned during it and have no plan block. */
-  overflowBlocks: TimelineBlock[];
 }
 
 export function isNeighborEntry(entry: TimelineEntry): entry is NeighborEntry {
@@ -53,55 +45,52 @@ function getDrawnExtent(entry: TimelineEntry, day: Interval): Interval {
   return { startMs, endMs: Math.max(endMs, startMs + MIN_BLOCK_DURATION_MS) };
 }
 
-function canShareBlock(first: TimelineEntry, second: TimelineEntry): boolean {
-  return (
-    first.startMs === second.startMs &&
-    first.endMs === second.endMs &&
-    first.plan.householdId === second.plan.householdId
-  );
-}
-
-function groupOverflow(sortedEntries: TimelineEntry[], day: Interval): TimelineBlock[] {
-  const blocks: TimelineBlock[] = [];
-  for (const entry of sortedEntries) {
-    const { startMs, endMs } = getDrawnExtent(entry, day);
-    const last = blocks.at(-1);
+/** Merges intersecting extents into disjoint intervals, sorted by startMs. */
+function groupExtents(extents: Interval[]): Interval[] {
+  const groups: Interval[] = [];
+  for (const { startMs, endMs } of [...extents].sort(compareStarts)) {
+    const last = groups.at(-1);
     if (!last || startMs >= last.endMs) {
-      blocks.push({ startMs, endMs, entries: [entry] });
-    } else if (startMs < last.startMs + OVERFLOW_WINDOW_MS) {
-      last.entries.push(entry);
+      groups.push({ startMs, endMs });
+    } else if (startMs < last.startMs + GROUP_WINDOW_MS) {
       last.endMs = Math.max(last.endMs, endMs);
     } else {
-      const continuingEntries = last.entries.filter(other => other.endMs > startMs);
-      blocks.push({
-        startMs,
-        endMs: Math.max(last.endMs, endMs),
-        entries: [...continuingEntries, entry],
-      });
+      groups.push({ startMs, endMs: Math.max(last.endMs, endMs) });
       last.endMs = startMs;
     }
   }
-  blocks.forEach(block => block.entries.sort(compareEntries));
-  return blocks;
+  return groups;
 }
 
-/** Gives plan blocks to conflicting dogs first. */
-export function layOutColumn(entries: TimelineEntry[], day: Interval): ColumnLayout {
-  const planBlocks: TimelineBlock[] = [];
-  const overflowEntries: TimelineEntry[] = [];
-  for (const entry of [...entries].sort(compareEntries)) {
-    const extent = getDrawnExtent(entry, day);
-    const occupyingBlock = planBlocks.find(block => hasIntersection(block, extent));
-    if (!occupyingBlock) {
-      planBlocks.push({ entries: [entry], ...extent });
-    } else if (canShareBlock(occupyingBlock.entries[0], entry)) {
-      occupyingBlock.entries.push(entry);
-    } else {
-      overflowEntries.push(entry);
-    }
-  }
-  return {
-    planBlocks: planBlocks.sort(compareStarts),
-    overflowBlocks: groupOverflow(overflowEntries.sort(compareStarts), day),
+/**
+ * Returns disjoint blocks, sorted by startMs. The blocks of conflicting neighbors cover only their
+ * own times; the other entries fill the gaps that have room for a block.
+ */
+export function layOutBlocks(entries: TimelineEntry[], day: Interval): TimelineBlock[] {
+  const sortedEntries = [...entries].sort(compareEntries);
+  const extents = sortedEntries.map(entry => getDrawnExtent(entry, day));
+  const conflictGroups = groupExtents(
+    entries
+      .filter(entry => entry.conflictLevel !== 'none' && isNeighborEntry(entry))
+      .map(entry => getDrawnExtent(entry, day)),
+  );
+  const otherGroups = groupExtents(
+    extents
+      .flatMap(extent => subtractIntervals(extent, conflictGroups))
+      .filter(({ startMs, endMs }) => endMs - startMs >= MIN_BLOCK_DURATION_MS),
+  );
+  return [...conflictGroups, ...otherGroups].sort(compareStarts).map(group => ({
+    ...group,
+    entries: sortedEntries.filter((_, index) => hasIntersection(extents[index], group)),
+  }));
+}
+
+/** Returns the times of a single entry, or the part of block in which any of several is planned. */
+export function getPlannedInterval(block: TimelineBlock): Interval {
+  const { entries } = block;
+  const interval = {
+    startMs: Math.min(...entries.map(entry => entry.startMs)),
+    endMs: Math.max(...entries.map(entry => entry.endMs)),
   };
+  return entries.length === 1 ? interval : getIntersection(interval, block);
 }

@@ -54,7 +54,9 @@ test('a minute of ticks and idle polls re-renders only timers', async () => {
 
   await advanceClock(60_000);
 
-  expect(mockRenderedTexts).toEqual(new Set(['9:00', 'Inside · <ElapsedTime>', '<OutingDuration>']));
+  expect(mockRenderedTexts).toEqual(
+    new Set(['9:00', 'Inside · <ElapsedTime>', '<OutingDuration>']),
+  );
 });
 
 test('a change beyond the mounted rows re-renders only the count', async () => {

@@ -75,7 +75,13 @@ describe('the timeline', () => {
   test('gives a 5-minute plan a full touch target', async () => {
     await renderSchedule({ plans: [createPlan({ durationMin: 5 })] });
 
-    expect(getButton('Biscuit, 8:00–8:05')).toHaveStyle({ height: 46 });
+    expect(getButton('Biscuit, 8:00–8:05')).toHaveStyle({ height: 52 });
+  });
+
+  test('names both of two dogs that go out together', async () => {
+    await renderSchedule({ plans: [createPlan(), createPlan({ id: 'plan-2', dogId: 'olive' })] });
+
+    expect(getButton('Biscuit and Olive, 8:00–8:20')).toHaveTextContent(/^Biscuit.*and Olive/);
   });
 
   test('moves the now line with the clock', async () => {
@@ -101,7 +107,7 @@ describe('the timeline', () => {
 
     fireEvent.press(screen.getByRole('radio', { name: 'Saturday, January 9' }));
 
-    expect(getButton(/^Rex, 23:50–0:20/)).toHaveStyle({ top: 1, height: 62 });
+    expect(getButton(/^Rex, 23:50–0:20/)).toHaveStyle({ top: 1, height: 70 });
   });
 
   test.each([
@@ -141,10 +147,10 @@ describe('the timeline', () => {
       plans: [...plans, createNeighborPlan()],
     });
 
-    fireEvent.press(getButton('49 more plans around 8:00, neighbors'));
+    fireEvent.press(getButton('Rex, Dog 0 and 48 more, 8:10–8:25, may set off barking'));
 
-    expect(screen.getByText('49 plans around 8:00')).toBeOnTheScreen();
-    expect(screen.getAllByText(/^Dog \d+/)).toHaveLength(10);
+    expect(screen.getByText('50 plans, 8:10–8:25')).toBeOnTheScreen();
+    expect(screen.getAllByText(/ · The Okafors$/)).toHaveLength(10);
   });
 });
 

@@ -1,14 +1,13 @@
-import { MIN_TOUCH_TARGET } from '../../constants/layout';
 import { MIN_BLOCK_DURATION_MS } from '../../utils/timelineLayout';
 import type { Interval } from '../../utils/timeZone';
 
-export const BLOCK_GAP = 4;
 export const GUTTER_WIDTH = 60;
 /** Two lines of text at this scale fill the shortest block. */
 export const MAX_TIMELINE_FONT_SCALE = 1.3;
 
-/** The shortest block is one touch target high. */
-export const POINTS_PER_MS = (MIN_TOUCH_TARGET + BLOCK_GAP) / MIN_BLOCK_DURATION_MS;
+/** Exceeds a touch target, and fits three lines of text at 100%. */
+const MIN_BLOCK_HEIGHT = 54;
+export const POINTS_PER_MS = MIN_BLOCK_HEIGHT / MIN_BLOCK_DURATION_MS;
 
 export function getVerticalOffset(instantMs: number, day: Interval): number {
   return Math.round((instantMs - day.startMs) * POINTS_PER_MS);

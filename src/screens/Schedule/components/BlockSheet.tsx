@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button/Button';
 import { Divider } from '../../../components/Divider/Divider';
 import { Sheet } from '../../../components/Sheet/Sheet';
 import {
+  getPlannedInterval,
   isNeighborEntry,
   type TimelineBlock,
   type TimelineEntry,
@@ -26,7 +27,7 @@ export function BlockSheet({ block, onClose }: BlockSheetProps) {
   const { entries } = block;
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
-  const { formatTime } = useTimelineFormat();
+  const { formatInterval } = useTimelineFormat();
   const hasList = entries.length > 1;
   const [selectedEntry, setSelectedEntry] = useState(
     hasList ? undefined : entries.find(isNeighborEntry),
@@ -84,7 +85,7 @@ export function BlockSheet({ block, onClose }: BlockSheetProps) {
   );
   return (
     <Sheet
-      title={`${entries.length} plans around ${formatTime(block.startMs)}`}
+      title={`${entries.length} plans, ${formatInterval(getPlannedInterval(block))}`}
       onClose={onClose}
       footer={list}
     />

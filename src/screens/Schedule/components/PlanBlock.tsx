@@ -1,25 +1,34 @@
 import Zap from 'lucide-react-native/icons/zap';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { Icon } from '../../../components/Icon/Icon';
 import { Text } from '../../../components/Text/Text';
 import { Touchable } from '../../../components/Touchable/Touchable';
-import { MIN_TOUCH_TARGET } from '../../../constants/layout';
+import type { ColorName } from '../../../constants/colors';
 import { useTheme } from '../../../hooks/useTheme';
-import { joinNames } from '../../../utils/text';
+import { listPlannedDogs, summarizeDogNames } from '../../../utils/planText';
 import {
+  getPlannedInterval,
   isNeighborEntry,
   type ConflictLevel,
   type TimelineBlock,
 } from '../../../utils/timelineLayout';
 import type { Interval } from '../../../utils/timeZone';
-import { BLOCK_GAP, getBlockFrame, MAX_TIMELINE_FONT_SCALE } from '../timelineScale';
+import { getBlockFrame, MAX_TIMELINE_FONT_SCALE } from '../timelineScale';
 import { useTimelineFormat } from '../useTimelineFormat';
-import { NEIGHBOR_COLORS, type BlockColors } from './blockColors';
+import { BlockAvatars } from './BlockAvatars';
+
+type BlockColors = Record<'fill' | 'border' | 'content', ColorName>;
 
 /** Below this window width at 100% text, an avatar leaves no room for the times. */
 const MIN_AVATAR_WINDOW_WIDTH = 375;
+/** The height of the name, the other dogs and the times at 100% text. */
+const THREE_LINE_HEIGHT = 46;
 const OWN_COLORS: BlockColors = { fill: 'primary', border: 'primary', content: 'onPrimary' };
+const NEIGHBOR_COLORS: Record<ConflictLevel, BlockColors> = {
+  overlap: { fill: 'warningContainer', border: 'warning', content: 'onWarningContainer' },
+  conflict: { fill: 'warningContainer', border: 'warningContainer', content: 'onWarningContainer' },
+  none: { fill: 'background', border: 'border', content: 'text' },
+};
 const LABEL_SUFFIXES: Record<ConflictLevel, string> = {
   overlap: ', overlaps',
   conflict: ', may set off barking',
@@ -29,72 +38,60 @@ const LABEL_SUFFIXES: Record<ConflictLevel, string> = {
 interface PlanBlockProps {
   block: TimelineBlock;
   day: Interval;
-  isBesideOverflow: boolean;
   onPress(): void;
 }
 
-export function PlanBlock({ block, day, isBesideOverflow, onPress }: PlanBlockProps) {
+/** Names the dog with the highest conflict level, and counts the others. */
+export function PlanBlock({ block, day, onPress }: PlanBlockProps) {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const { formatShortTime, formatInterval } = useTimelineFormat();
   const [entry] = block.entries;
-  const names = block.entries.map(({ plan }) => plan.dog.name);
+  const plans = block.entries.map(({ plan }) => plan);
+  const dogs = listPlannedDogs(plans);
+  const interval = getPlannedInterval(block);
+  const frame = getBlockFrame(block, day);
   const { fill, border, content } = isNeighborEntry(entry)
     ? NEIGHBOR_COLORS[entry.conflictLevel]
     : OWN_COLORS;
-  const isWindowWide = width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
-  const isNarrow = isBesideOverflow && !isWindowWide;
-  const shownInstants = isNarrow ? [entry.startMs] : [entry.startMs, entry.endMs];
-  const conflictIcon = entry.conflictLevel !== 'none' && (
-    <Icon icon={Zap} color={content} size={11} />
-  );
+  const textScale = Math.min(fontScale, MAX_TIMELINE_FONT_SCALE);
+  const hasRoomForTimes = dogs.length === 1 || frame.height >= THREE_LINE_HEIGHT * textScale;
+  const lineProps = {
+    color: content,
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_TIMELINE_FONT_SCALE,
+  };
 
   return (
     <Touchable
-      aria-label={`${joinNames(names)}, ${formatInterval(entry)}${LABEL_SUFFIXES[entry.conflictLevel]}`}
+      aria-label={`${summarizeDogNames(plans)}, ${formatInterval(interval)}${LABEL_SUFFIXES[entry.conflictLevel]}`}
       onPress={() => onPress()}
       style={[
         styles.block,
-        getBlockFrame(block, day),
+        frame,
         { backgroundColor: colors[fill], borderColor: colors[border] },
-        isBesideOverflow && styles.besideOverflow,
-        isNarrow && styles.narrow,
-        entry.startMs < day.startMs && styles.fromPreviousDay,
-        entry.endMs > day.endMs && styles.intoNextDay,
+        interval.startMs < block.startMs && styles.clippedStart,
+        interval.endMs > block.endMs && styles.clippedEnd,
       ]}
     >
-      {isWindowWide && !isBesideOverflow && <DogAvatar dog={entry.plan.dog} size={28} />}
+      {width / fontScale >= MIN_AVATAR_WINDOW_WIDTH && <BlockAvatars dogs={dogs} />}
       <View style={styles.text}>
-        <View style={styles.line}>
-          <Text
-            variant="badge"
-            color={content}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}
-            style={[styles.name, isNarrow && styles.narrowName]}
-          >
-            {names[0]}
+        <View style={styles.nameRow}>
+          <Text {...lineProps} variant="badge" style={styles.name}>
+            {dogs[0].name}
           </Text>
-          {names.length > 1 && (
-            <Text variant="badge" color={content} maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}>
-              +{names.length - 1}
-            </Text>
-          )}
-          {!isNarrow && conflictIcon}
+          {entry.conflictLevel !== 'none' && <Icon icon={Zap} color={content} size={11} />}
         </View>
-        <View style={styles.line}>
-          <Text
-            variant="tabLabel"
-            color={content}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}
-            style={styles.times}
-          >
-            {shownInstants.map(formatShortTime).join('–')}
+        {dogs.length > 1 && (
+          <Text {...lineProps} variant="tabLabel">
+            and {dogs.length === 2 ? dogs[1].name : `${dogs.length - 1} more`}
           </Text>
-          {isNarrow && conflictIcon}
-        </View>
+        )}
+        {hasRoomForTimes && (
+          <Text {...lineProps} variant="tabLabel" adjustsFontSizeToFit style={styles.times}>
+            {formatShortTime(interval.startMs)}–{formatShortTime(interval.endMs)}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
@@ -112,13 +109,10 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 14,
   },
-  besideOverflow: { right: MIN_TOUCH_TARGET + BLOCK_GAP, paddingRight: 3 },
-  narrow: { paddingLeft: 4, paddingRight: 1 },
-  fromPreviousDay: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  intoNextDay: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  clippedStart: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  clippedEnd: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   text: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   name: { flexShrink: 1, fontSize: 13 },
-  narrowName: { fontSize: 12 },
-  times: { flexShrink: 1, fontWeight: '500' },
+  times: { fontWeight: '500' },
 });

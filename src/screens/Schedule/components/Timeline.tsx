@@ -24,7 +24,7 @@ interface TimelineProps {
 }
 
 export function Timeline({ schedule, onOpenBlock, onShowToday }: TimelineProps) {
-  const { day, ownColumn, neighborColumn, overlapIntervals } = schedule;
+  const { day, ownBlocks, neighborBlocks, overlapIntervals } = schedule;
   const styles = useStyles(createStyles);
   const { formatTime } = useTimelineFormat();
   const { scrollViewRef, scrollViewProps, visibleInterval, scrollToInstant } =
@@ -77,8 +77,8 @@ export function Timeline({ schedule, onOpenBlock, onShowToday }: TimelineProps) 
               />
             )}
             <TimeAxis day={day} />
-            <TimelineColumn column={ownColumn} day={day} onOpenBlock={onOpenBlock} />
-            <TimelineColumn column={neighborColumn} day={day} onOpenBlock={onOpenBlock} />
+            <TimelineColumn blocks={ownBlocks} day={day} onOpenBlock={onOpenBlock} />
+            <TimelineColumn blocks={neighborBlocks} day={day} onOpenBlock={onOpenBlock} />
           </View>
         </ScrollView>
       </View>

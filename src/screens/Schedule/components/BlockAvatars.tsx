@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
+import type { DogAppearance } from '../../../components/DogAvatar/DogFace';
+
+const SINGLE_SIZE = 28;
+const PAIR_SIZE = 22;
+
+/** The first dog, or the first two in the same width. */
+export function BlockAvatars({ dogs }: { dogs: DogAppearance[] }) {
+  if (dogs.length === 1) {
+    return <DogAvatar dog={dogs[0]} size={SINGLE_SIZE} />;
+  }
+  return (
+    <View style={styles.pair}>
+      <DogAvatar dog={dogs[0]} size={PAIR_SIZE} />
+      <View style={styles.second}>
+        <DogAvatar dog={dogs[1]} size={PAIR_SIZE} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { width: SINGLE_SIZE },
+  second: { alignSelf: 'flex-end', marginTop: -4 },
+});
