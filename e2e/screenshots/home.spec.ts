@@ -113,7 +113,6 @@ test.describe('full', () => {
 test('home, without a circle', async ({ server, openDevice }) => {
   const maya = await createTestHousehold(server, { dogNames: [] });
   const page = await openDevice(maya);
-  await page.getByRole('button', { name: 'Skip' }).click();
   await expect(page.getByText('No dogs yet')).toBeVisible();
   await captureScreen(page, 'home-empty');
   await maya.api.createDog({ name: 'Biscuit', reactivity: 'medium' });

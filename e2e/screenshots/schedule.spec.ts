@@ -43,7 +43,7 @@ test.describe('full', () => {
       await openDevice(account, { settings: { uses24HourClock: false } }),
     );
     await captureScreen(page, 'schedule-full');
-    await captureSheet(page, /and ([5-9]|\d\d) more, 8/, 'schedule-crowd');
+    await captureSheet(page, /^Murphy.* more, 7:50/, 'schedule-crowd');
     await page.getByRole('button', { name: 'Add a plan' }).click();
     await captureScreen(page, 'plan-editor-full');
   });

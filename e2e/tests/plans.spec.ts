@@ -91,6 +91,17 @@ test('a deleted plan leaves both schedules', async ({ server, openDevice }) => {
   await expect(neighborPage.getByText('Nothing planned today')).toBeVisible();
 });
 
+test('a daily plan warns about a one-time plan months ahead', async ({ server, openDevice }) => {
+  const { maya, ada } = await createLinkedNeighbors(server);
+  await createTestPlan(ada, 'Rex', { repeat: 'none', date: '2027-06-01' });
+  await createTestPlan(maya, 'Biscuit');
+  const page = await openSchedule(await openDevice(maya));
+
+  await page.getByRole('button', { name: 'Biscuit, 8:00–8:15' }).click();
+
+  await expect(page.getByText('Planned 8:00–8:15 on Tue, Jun 1.')).toBeVisible();
+});
+
 test('the editor finds a clear time', async ({ server, openDevice }) => {
   const { maya, ada } = await createLinkedNeighbors(server);
   await createTestPlan(ada, 'Rex');

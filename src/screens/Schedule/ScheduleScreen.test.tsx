@@ -84,6 +84,14 @@ describe('the timeline', () => {
     expect(getButton('Biscuit and Olive, 8:00–8:20')).toHaveTextContent(/^Biscuit.*and Olive/);
   });
 
+  test('omits AM and PM inside a block', async () => {
+    const locale = { uses24HourClock: () => false, getTimeZone: () => 'UTC' };
+
+    await renderSchedule({}, { platform: { locale } });
+
+    expect(screen.getByText('8:00–8:20')).toBeOnTheScreen();
+  });
+
   test('moves the now line with the clock', async () => {
     const { advanceClock } = await renderSchedule();
 
@@ -150,7 +158,7 @@ describe('the timeline', () => {
     fireEvent.press(getButton('Rex, Dog 0 and 48 more, 8:10–8:25, may set off barking'));
 
     expect(screen.getByText('50 plans, 8:10–8:25')).toBeOnTheScreen();
-    expect(screen.getAllByText(/ · The Okafors$/)).toHaveLength(10);
+    expect(screen.getAllByText(/The Okafors$/)).toHaveLength(10);
   });
 });
 
@@ -211,7 +219,7 @@ describe('the overlap banner', () => {
       plans: [createPlan(), createPlan({ id: 'plan-2', startTime: '08:20' }), createNeighborPlan()],
     });
 
-    expect(screen.getByText('2 of your plans have an overlap')).toBeOnTheScreen();
+    expect(screen.getByText('2 plans overlap')).toBeOnTheScreen();
   });
 
   test('is absent when the dogs have no conflict', async () => {

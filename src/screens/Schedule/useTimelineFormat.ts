@@ -17,7 +17,7 @@ export function useTimelineFormat() {
     return {
       formatTime,
       /** Omits AM and PM, for text beside the time axis. */
-      formatShortTime: (instantMs: number) => formatTime(instantMs).split(' ')[0],
+      formatShortTime: (instantMs: number) => formatTime(instantMs).split(/\s/)[0],
       formatInterval: ({ startMs, endMs }: Interval) =>
         formatTimeRange(getTime(startMs), getTime(endMs), uses24HourClock),
     };

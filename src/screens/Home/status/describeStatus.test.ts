@@ -106,7 +106,7 @@ test.each([
     'Everyone in your circles lives over 500 m away.',
     { kind: 'noNeighborInRange', hasNeighbor: true },
   ],
-  ['Rex goes out soon', 'Rex plans to go out at 7:42.', { kind: 'planSoon', plan }],
+  ['Rex goes out soon', 'Planned for 7:42. Best to be inside by then.', { kind: 'planSoon', plan }],
   [
     'Biscuit is out',
     'All calm. Rex plans to go out at 7:42.',

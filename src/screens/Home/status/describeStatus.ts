@@ -53,7 +53,7 @@ export function describeStatus(status: Status, formatInstant: FormatInstant): De
     case 'planSoon':
       return {
         title: `${status.plan.dog.name} goes out soon`,
-        message: formatPlan(status.plan, formatInstant),
+        message: `Planned for ${formatInstant(status.plan.startMs)}. Best to be inside by then.`,
       };
     case 'calmOuting':
       return {

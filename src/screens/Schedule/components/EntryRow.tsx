@@ -18,7 +18,7 @@ export function EntryRow({ entry, onPress }: EntryRowProps) {
     <Row
       leading={<DogAvatar dog={entry.plan.dog} size={40} />}
       title={entry.plan.dog.name}
-      subtitle={neighborDog ? `${timeRange} · ${neighborDog.householdName}` : timeRange}
+      subtitle={neighborDog ? `${timeRange}\n${neighborDog.householdName}` : timeRange}
       badge={
         entry.conflictLevel === 'overlap' ? (
           <Badge tone="warning" icon={Zap} label="Overlaps" />

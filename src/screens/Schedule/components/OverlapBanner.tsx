@@ -13,11 +13,11 @@ const MAX_NAMES_LENGTH = 28;
 
 function describeOverlaps(overlaps: PlanOverlap[]): string {
   if (overlaps.length > 1) {
-    return `${overlaps.length} of your plans have an overlap`;
+    return `${overlaps.length} plans overlap`;
   }
   const [{ own, neighbors }] = overlaps;
   const names = summarizeDogNames([own, ...neighbors].map(({ plan }) => plan));
-  return names.length > MAX_NAMES_LENGTH ? 'One of your plans has an overlap' : `${names} overlap`;
+  return names.length > MAX_NAMES_LENGTH ? '1 plan overlaps' : `${names} overlap`;
 }
 
 /** Offers to move the day's first plan whose overlap can still be avoided. */

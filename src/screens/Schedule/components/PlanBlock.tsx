@@ -26,7 +26,7 @@ const THREE_LINE_HEIGHT = 46;
 const OWN_COLORS: BlockColors = { fill: 'primary', border: 'primary', content: 'onPrimary' };
 const NEIGHBOR_COLORS: Record<ConflictLevel, BlockColors> = {
   overlap: { fill: 'warningContainer', border: 'warning', content: 'onWarningContainer' },
-  conflict: { fill: 'warningContainer', border: 'warningContainer', content: 'onWarningContainer' },
+  conflict: { fill: 'background', border: 'warning', content: 'text' },
   none: { fill: 'background', border: 'border', content: 'text' },
 };
 const LABEL_SUFFIXES: Record<ConflictLevel, string> = {
