@@ -104,6 +104,7 @@ test.describe('full', () => {
     await captureScreen(page, 'home-full-ask');
     await pressButton(page, 'Close');
     await pressButton(page, 'Go anyway');
+    await getStatusCard(page).scrollIntoViewIfNeeded();
     await captureStatus(page, 'out too', 'home-full-out');
     await page.getByRole('button', { name: 'Show more' }).scrollIntoViewIfNeeded();
     await captureScreen(page, 'home-full-nearby');

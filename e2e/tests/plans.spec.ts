@@ -58,7 +58,10 @@ test('saving again after a lost response creates no duplicate', async ({ server,
   await setStartTime(page, '08:30');
   await page.getByRole('button', { name: 'Save plan' }).click();
 
-  await expect(page.getByTestId('timeline').getByRole('button')).toHaveText([/\+1\s*8:30–8:45/]);
+  const blocks = page.getByTestId('timeline').getByRole('button');
+  await expect(blocks).toHaveAccessibleName('Biscuit and Olive, 8:30–8:45');
+  await blocks.click();
+  await expect(page.getByRole('dialog')).toHaveAccessibleName('2 plans, 8:30–8:45');
 });
 
 test('the neighbor sees an edited plan', async ({ server, openDevice }) => {

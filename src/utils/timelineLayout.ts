@@ -32,11 +32,18 @@ export function isNeighborEntry(entry: TimelineEntry): entry is NeighborEntry {
   return 'householdName' in entry.plan.dog;
 }
 
-/** Sorts by conflict level, highest first, then by startMs. */
+/** Compares code units: localeCompare is too slow for thousands of entries. */
+function compareDogNames(first: TimelineEntry, second: TimelineEntry): number {
+  const [firstName, secondName] = [first.plan.dog.name, second.plan.dog.name];
+  return Number(firstName > secondName) - Number(firstName < secondName);
+}
+
+/** Sorts by conflict level, highest first, then by startMs, then by dog name. */
 function compareEntries(first: TimelineEntry, second: TimelineEntry): number {
   return (
     CONFLICT_RANKS[first.conflictLevel] - CONFLICT_RANKS[second.conflictLevel] ||
-    compareStarts(first, second)
+    compareStarts(first, second) ||
+    compareDogNames(first, second)
   );
 }
 
