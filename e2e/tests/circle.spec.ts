@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { groupCode } from '../../src/utils/codes';
 import { letDogOut } from '../support/accounts';
 import { createThreeHouseholds, openCircleTab, openThread } from '../support/circles';
@@ -32,6 +33,22 @@ test('a trigger link set from a dog’s row causes a conflict', async ({ server,
 
   await expect(page.getByRole('button', { name: 'Biscuit reacts to Rex' })).toBeVisible();
   await expect(letDogOut(maya, maya.dogs.Biscuit.id)).rejects.toMatchObject({ code: 'overlap' });
+});
+
+test('a trigger link that fails after its sheet has closed shows an error', async ({
+  server,
+  openDevice,
+}) => {
+  const { maya } = await createThreeHouseholds(server);
+  const page = await openCircleTab(await openDevice(maya));
+  const pendingRoute = new Promise<Route>(resolve => page.route('**/trigger-links', resolve));
+  await pressButtons(page, /^Rex/);
+  await page.getByRole('checkbox', { name: 'Biscuit reacts to Rex' }).click();
+  await pressButtons(page, 'Done');
+
+  await (await pendingRoute).abort();
+
+  await expect(page.getByText('Your trigger dogs weren’t saved.')).toBeVisible();
 });
 
 test('switches to a circle that has unread messages', async ({ server, openDevice }) => {

@@ -13,7 +13,7 @@ interface LinkedDog {
   name: string;
 }
 
-interface TriggerLinkRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leading'> {
+interface TriggerLinkRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leading' | 'badge'> {
   fromDog: LinkedDog;
   toDog: LinkedDog;
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { useBackgroundWrite } from '../../hooks/useBackgroundWrite';
 import { usePlatform } from '../../hooks/usePlatform';
-import { useWrite } from '../../hooks/useWrite';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTriggerLink } from '../../redux/selectors/circleMembers';
 import { generateId } from '../../utils/id';
@@ -16,7 +16,7 @@ interface TriggerLinkController {
 export function useTriggerLink(fromDogId: string, toDogId: string): TriggerLinkController {
   const { haptics } = usePlatform();
   const link = useAppSelector(state => selectTriggerLink(state, fromDogId, toDogId));
-  const { runWrite, isBusy, errorMessage } = useWrite();
+  const { runWrite, isBusy, errorMessage } = useBackgroundWrite('Your trigger dogs weren’t saved.');
   const [newLinkId] = useState(generateId);
   const [isLinkRequested, setIsLinkRequested] = useState(false);
 
