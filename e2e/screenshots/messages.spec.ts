@@ -40,6 +40,21 @@ test('thread states', async ({ server, openDevice }) => {
   await captureScreen(page, 'messages-recipient-left');
 });
 
+test('reporting, a failed send and a removal', async ({ server, openDevice }) => {
+  const { maya, ada, jo, circle } = await createThreeHouseholds(server);
+  await jo.api.createMessage(circle.id, { text: 'Selling a lawn mower, barely used.' });
+  const page = await openThread(await openDevice(ada));
+  await pressButtons(page, /^Jo: /, 'Report to the organizer');
+  await captureScreen(page, 'messages-report');
+  await page.route('**/circles/*/messages', route => route.abort());
+  await pressButtons(page, 'Cancel', 'Letting Rex out now', 'Send');
+  await expect(page.getByText('No connection, try again')).toBeVisible();
+  await captureScreen(page, 'messages-send-error');
+  await maya.api.removeCircleHousehold(circle.id, ada.household.id);
+  await expect(page.getByText('You’re no longer in this circle')).toBeVisible();
+  await captureScreen(page, 'messages-removed');
+});
+
 test('empty thread while offline', async ({ server, openDevice }) => {
   const { maya } = await createThreeHouseholds(server);
   const page = await openThread(await openDevice(maya));

@@ -39,6 +39,23 @@ test('a direct message reaches its household and not a third', async ({ server, 
   await expect(joPage.getByText('Your gate is open')).toBeHidden();
 });
 
+test('a message whose response was lost leaves no draft to send again', async ({
+  server,
+  openDevice,
+}) => {
+  const { maya } = await createLinkedNeighbors(server);
+  const page = await openThread(await openDevice(maya));
+  await page.route('**/circles/*/messages', async route => {
+    await route.fetch();
+    await route.abort();
+  });
+
+  await pressButtons(page, 'Thanks!', 'Send');
+
+  await expect(page.getByRole('button', { name: 'You: Thanks!' })).toBeVisible();
+  await expect(page.getByRole('textbox')).toBeEmpty();
+});
+
 test('the organizer deletes a direct message that its recipient reported', async ({
   server,
   openDevice,
@@ -97,7 +114,7 @@ test('"Ask them" addresses the household whose dog is out', async ({ server, ope
   const page = await openDevice(maya);
 
   await page.getByText('Let out', { exact: true }).click();
-  await pressButtons(page, /^Ask them/, 'Could you wait 10 minutes?');
+  await pressButtons(page, /^Ask them/, 'Could you wait 10 minutes?', 'Send');
 
   await expect(
     page.getByRole('button', { name: 'You: Could you wait 10 minutes?, Only The Okafors' }),

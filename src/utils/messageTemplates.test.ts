@@ -1,4 +1,4 @@
-import { listTemplateMessages } from './messageTemplates';
+import { insertTemplate, listTemplateMessages } from './messageTemplates';
 
 test('lists one let-out message per dog and the three fixed messages', () => {
   expect(listTemplateMessages(['Biscuit', 'Olive'], false).map(({ text }) => text)).toEqual([
@@ -12,4 +12,12 @@ test('lists one let-out message per dog and the three fixed messages', () => {
 
 test('starts with the request to wait for a direct message', () => {
   expect(listTemplateMessages(['Biscuit'], true)[0].template).toBe('waitTenMinutes');
+});
+
+test.each([
+  ['fills an empty draft', '', 'Thanks!'],
+  ['follows typed text', 'Rex is in. ', 'Rex is in. Thanks!'],
+  ['replaces the previous template', 'All clear, dogs are in', 'Thanks!'],
+])('an inserted template %s', (_name, draftText, expectedText) => {
+  expect(insertTemplate(draftText, 'Thanks!', listTemplateMessages([], false))).toBe(expectedText);
 });

@@ -27,3 +27,14 @@ export function listTemplateMessages(dogNames: string[], isDirect: boolean): Tem
     ...letOutMessages.slice(1),
   ];
 }
+
+/** Appends templateText to draftText, in place of any of templateMessages that ends it. */
+export function insertTemplate(
+  draftText: string,
+  templateText: string,
+  templateMessages: TemplateMessage[],
+): string {
+  const previousMessage = templateMessages.find(({ text }) => draftText.endsWith(text));
+  const typedText = previousMessage ? draftText.slice(0, -previousMessage.text.length) : draftText;
+  return `${typedText.trimEnd()} ${templateText}`.trimStart();
+}

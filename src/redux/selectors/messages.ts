@@ -1,12 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Message } from '../../types/api';
 import { findDraftRecipientId, getDraftKey } from '../../utils/messageDrafts';
+import { listTemplateMessages } from '../../utils/messageTemplates';
 import { shareResults } from '../../utils/structuralSharing';
 import type { RootState } from '../rootReducer';
 import type { ReadMarker } from '../slices/preferencesSlice';
 import { selectCircle, selectCircles, selectSelectedCircle } from './circles';
 import { EMPTY_ARRAY } from './empty';
-import { selectHouseholdId } from './household';
+import { selectActiveDogs, selectHouseholdId } from './household';
 
 const selectMessagesByCircleId = createSelector(
   [selectCircles, (state: RootState) => state.snapshot.messages],
@@ -23,6 +24,18 @@ export const selectCircleMessages = (state: RootState, circleId: string): Messag
 
 export const selectMessageDraft = (state: RootState, circleId: string, recipientId?: string) =>
   state.preferences.account.messageDrafts[getDraftKey(circleId, recipientId)] ?? '';
+
+export const selectUnacknowledgedMessage = (state: RootState, draftKey: string) =>
+  state.preferences.account.unacknowledgedMessages[draftKey];
+
+export const selectTemplateMessages = createSelector(
+  [selectActiveDogs, (_state: RootState, recipientId?: string) => recipientId !== undefined],
+  (dogs, isDirect) =>
+    listTemplateMessages(
+      dogs.map(dog => dog.name),
+      isDirect,
+    ),
+);
 
 /** Prefers the selected circle, unless only another circle includes recipientId. */
 export function selectDefaultThreadCircleId(state: RootState, recipientId?: string) {

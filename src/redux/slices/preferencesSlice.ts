@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Message } from '../../types/api';
 import type { InvitationKind } from '../../utils/codes';
 import { stateRestored } from '../storedState';
+import { syncSucceeded } from './connectionSlice';
 
 export type Appearance = 'system' | 'light' | 'dark';
 
@@ -11,6 +12,8 @@ export interface Invitation {
 }
 
 export type ReadMarker = Pick<Message, 'id' | 'createdAt'>;
+
+type OutgoingMessage = Pick<Message, 'id' | 'text' | 'toHouseholdId'>;
 
 export interface PreferencesState {
   /** Kept when the user changes. */
@@ -25,6 +28,8 @@ export interface PreferencesState {
     readMarkers: Partial<Record<string, ReadMarker>>;
     /** Keyed by getDraftKey. */
     messageDrafts: Partial<Record<string, string>>;
+    /** Each draft's last send, which the server may have stored. A retry reuses its id. */
+    unacknowledgedMessages: Partial<Record<string, OutgoingMessage>>;
   };
 }
 
@@ -34,8 +39,29 @@ const initialState: PreferencesState = {
     selectedCircleId: null,
     readMarkers: {},
     messageDrafts: {},
+    unacknowledgedMessages: {},
   },
 };
+
+/** Removes each stored message from its draft, and keeps the text that was typed after it. */
+function acknowledgeMessages(account: PreferencesState['account'], storedIds: string[]) {
+  const { messageDrafts, unacknowledgedMessages } = account;
+  for (const [draftKey, message] of Object.entries(unacknowledgedMessages)) {
+    if (message && storedIds.includes(message.id)) {
+      const text = messageDrafts[draftKey]?.trimStart();
+      if (text?.startsWith(message.text)) {
+        messageDrafts[draftKey] = text.slice(message.text.length).trimStart();
+      }
+      delete unacknowledgedMessages[draftKey];
+    }
+  }
+}
+
+function moveEntry<Value>(record: Partial<Record<string, Value>>, fromKey: string, toKey: string) {
+  const value = record[fromKey];
+  delete record[fromKey];
+  record[toKey] = value;
+}
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -64,6 +90,23 @@ export const preferencesSlice = createSlice({
     messageDraftChanged({ account }, action: PayloadAction<{ draftKey: string; text: string }>) {
       account.messageDrafts[action.payload.draftKey] = action.payload.text;
     },
+    /** Changes nothing when toKey already has a draft. */
+    messageDraftMoved({ account }, action: PayloadAction<{ fromKey: string; toKey: string }>) {
+      const { fromKey, toKey } = action.payload;
+      if (!account.messageDrafts[toKey]?.trim()) {
+        moveEntry(account.messageDrafts, fromKey, toKey);
+        moveEntry(account.unacknowledgedMessages, fromKey, toKey);
+      }
+    },
+    messageSendStarted(
+      { account },
+      action: PayloadAction<{ draftKey: string; message: OutgoingMessage }>,
+    ) {
+      account.unacknowledgedMessages[action.payload.draftKey] = action.payload.message;
+    },
+    messageAcknowledged({ account }, { payload: messageId }: PayloadAction<string>) {
+      acknowledgeMessages(account, [messageId]);
+    },
   },
   extraReducers: builder => {
     builder.addCase(stateRestored, (state, { payload }) => {
@@ -75,6 +118,9 @@ export const preferencesSlice = createSlice({
         state.device.pendingInvitation = launchInvitation;
       }
     });
+    builder.addCase(syncSucceeded, ({ account }, { payload }) => {
+      acknowledgeMessages(account, payload.snapshot?.messages?.map(({ id }) => id) ?? []);
+    });
   },
 });
 
@@ -85,4 +131,7 @@ export const {
   circleSelected,
   messageRead,
   messageDraftChanged,
+  messageDraftMoved,
+  messageSendStarted,
+  messageAcknowledged,
 } = preferencesSlice.actions;

@@ -59,6 +59,15 @@ test('does not offer to delete a neighbor’s message unless the household is th
   expect(screen.queryByText('Delete for everyone')).toBeNull();
 });
 
+test('does not offer the organizer to report a message to itself', async () => {
+  await renderThread([createMessage()]);
+
+  fireEvent.press(screen.getByText('Letting Rex out now'));
+
+  expect(screen.getByText('Delete for everyone')).toBeOnTheScreen();
+  expect(screen.queryByText('Report to the organizer')).toBeNull();
+});
+
 test('does not switch to another circle after a removal', async () => {
   const { publishSnapshot } = await renderThread([]);
 

@@ -16,7 +16,7 @@ import { INPUT_LIMITS } from '../../../types/limits.generated';
 import { countCharacters } from '../../../utils/text';
 import { createStyles } from '../MessagesScreen.styles';
 import type { Draft } from '../useDraft';
-import { useSendMessage } from '../useSendMessage';
+import { useSendDraft } from '../useSendDraft';
 import { RecipientPicker } from './RecipientPicker';
 import { TemplateBar } from './TemplateBar';
 
@@ -33,18 +33,12 @@ export function Composer({ circle, draft, onSent }: ComposerProps) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isOffline = useAppSelector(selectIsOffline);
-  const { sendMessage, isSending, errorMessage } = useSendMessage(circle.id, onSent);
+  const { sendDraft, isSending, errorMessage } = useSendDraft(circle.id, draft, onSent);
   const { text, recipientId } = draft;
   const isDirect = recipientId !== undefined;
   const hasRecipientLeft = isDirect && !circle.householdIds.includes(recipientId);
-  const canSend = !isOffline && !hasRecipientLeft;
-  const length = countCharacters(text);
-
-  async function sendDraft() {
-    if (await sendMessage({ text: text.trim(), toHouseholdId: recipientId })) {
-      draft.removeSentText(text);
-    }
-  }
+  const characterCount = countCharacters(text);
+  const isTooLong = characterCount > maxLength;
 
   return (
     <View style={[styles.composer, { paddingBottom: insets.bottom }]}>
@@ -56,11 +50,7 @@ export function Composer({ circle, draft, onSent }: ComposerProps) {
           message="That household is no longer in this circle. Choose who gets your message."
         />
       )}
-      <TemplateBar
-        isDirect={isDirect}
-        disabled={!canSend || isSending}
-        onSelect={template => sendMessage({ ...template, toHouseholdId: recipientId })}
-      />
+      <TemplateBar draft={draft} />
       <View style={styles.inputLine}>
         <TextInput
           aria-label="Message"
@@ -71,7 +61,7 @@ export function Composer({ circle, draft, onSent }: ComposerProps) {
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
-          style={[styles.input, length > maxLength && styles.invalidInput]}
+          style={[styles.input, isTooLong && styles.invalidInput]}
         />
         {isSending ? (
           <ActivityIndicator
@@ -84,7 +74,7 @@ export function Composer({ circle, draft, onSent }: ComposerProps) {
             variant="primary"
             icon={SendHorizontal}
             accessibilityLabel="Send"
-            disabled={!canSend || length === 0 || length > maxLength}
+            disabled={isOffline || hasRecipientLeft || characterCount === 0 || isTooLong}
             onPress={sendDraft}
           />
         )}
@@ -104,5 +94,5 @@ export function Composer({ circle, draft, onSent }: ComposerProps) {
 function OfflineNotice() {
   const lastUpdatedTime = useLastUpdatedTime();
   const status = lastUpdatedTime ? `Offline · Last updated ${lastUpdatedTime}` : 'Offline';
-  return <Banner tone="neutral" icon={CloudOff} message={`${status}. Reconnect to send.`} />;
+  return <Banner tone="neutral" icon={CloudOff} message={`${status}\nReconnect to send`} />;
 }

@@ -18,6 +18,8 @@ import type { Message } from '../../../types/api';
 import { describeAudience, getMessageContent } from '../../../utils/messageThread';
 
 const BUBBLE_INDENT = 40;
+/** The no-break space keeps the dot from starting a line. */
+const SEPARATOR = '\u00a0· ';
 
 interface MessageBubbleProps {
   message: Message;
@@ -64,10 +66,10 @@ export const MessageBubble = memo(
                   >
                     {senderName}
                   </Text>
-                  {' · '}
+                  {SEPARATOR}
                 </>
               )}
-              {details.join(' · ')}
+              {details.join(SEPARATOR)}
             </Text>
           </View>
           <View style={[styles.bubble, isOutgoing ? styles.outgoingBubble : styles.incomingBubble]}>

@@ -4,6 +4,7 @@ import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet/MenuSheet';
 import { useAppSelector } from '../../../redux/hooks';
+import { selectIsOrganizer } from '../../../redux/selectors/circleMembers';
 import { selectHouseholdId } from '../../../redux/selectors/household';
 import { selectReplyRecipientId } from '../../../redux/selectors/messages';
 import { selectUserId } from '../../../redux/selectors/session';
@@ -26,7 +27,10 @@ export function MessageMenu({ circle, message, onReply, onClose }: MessageMenuPr
   const userId = useAppSelector(selectUserId);
   const householdId = useAppSelector(selectHouseholdId);
   const replyRecipientId = useAppSelector(state => selectReplyRecipientId(state, message));
+  const isOrganizer = useAppSelector(state => selectIsOrganizer(state, circle));
   const isAuthor = message.fromUserId === userId;
+  const isFromNeighbor =
+    message.fromUserId !== undefined && message.fromHouseholdId !== householdId;
   const { senderName, text } = getMessageContent(message);
 
   const items: MenuItem[] = [];
@@ -39,14 +43,14 @@ export function MessageMenu({ circle, message, onReply, onClose }: MessageMenuPr
     });
   }
   items.push({ label: 'Hide for me', icon: EyeOff, confirmation: createHideConfirmation(message) });
-  if (message.fromUserId && message.fromHouseholdId !== householdId && !message.reported) {
+  if (isFromNeighbor && !isOrganizer && !message.reported) {
     items.push({
       label: 'Report to the organizer',
       icon: Flag,
       confirmation: createReportConfirmation(message),
     });
   }
-  if (isAuthor || circle.organizerHouseholdId === householdId) {
+  if (isAuthor || isOrganizer) {
     items.push({
       label: 'Delete for everyone',
       icon: Trash,

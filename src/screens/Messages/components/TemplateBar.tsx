@@ -2,36 +2,30 @@ import { ScrollView } from 'react-native';
 import { Button } from '../../../components/Button/Button';
 import { useStyles } from '../../../hooks/useTheme';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectActiveDogs } from '../../../redux/selectors/household';
-import { listTemplateMessages, type TemplateMessage } from '../../../utils/messageTemplates';
+import { selectTemplateMessages } from '../../../redux/selectors/messages';
+import { insertTemplate } from '../../../utils/messageTemplates';
 import { createStyles } from '../MessagesScreen.styles';
+import type { Draft } from '../useDraft';
 
-interface TemplateBarProps {
-  isDirect: boolean;
-  disabled: boolean;
-  onSelect(message: TemplateMessage): void;
-}
-
-export function TemplateBar({ isDirect, disabled, onSelect }: TemplateBarProps) {
+/** A template only fills the draft: sending on an accidental press would notify a whole circle. */
+export function TemplateBar({ draft }: { draft: Draft }) {
   const styles = useStyles(createStyles);
-  const dogNames = useAppSelector(selectActiveDogs).map(dog => dog.name);
+  const messages = useAppSelector(state => selectTemplateMessages(state, draft.recipientId));
   return (
     <ScrollView
       horizontal
-      scrollEnabled={!disabled}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
       style={styles.templates}
       contentContainerStyle={styles.templatesContent}
     >
-      {listTemplateMessages(dogNames, isDirect).map(message => (
+      {messages.map(({ text }) => (
         <Button
-          key={message.text}
-          label={message.text}
+          key={text}
+          label={text}
           variant="tonal"
           size="compact"
-          disabled={disabled}
-          onPress={() => onSelect(message)}
+          onPress={() => draft.setText(insertTemplate(draft.text, text, messages))}
         />
       ))}
     </ScrollView>
