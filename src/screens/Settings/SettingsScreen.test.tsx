@@ -22,6 +22,10 @@ function pressTexts(...texts) {
   texts.forEach(text => fireEvent.press(screen.getByText(text)));
 }
 
+function pressSwitchTitle(title) {
+  fireEvent.press(screen.getByText(title, { includeHiddenElements: true }));
+}
+
 function createTimePicker(time) {
   return ({ onConfirm }) => <Button label="Confirm time" onPress={() => onConfirm(time)} />;
 }
@@ -34,16 +38,25 @@ describe('notification toggles', () => {
   ])('"%s" sends %s', async (title, field) => {
     const { server, advanceClock } = await renderScreen(SettingsScreen);
 
-    pressTexts(title);
+    pressSwitchTitle(title);
     await advanceClock();
 
     expect(server.getRequests('PATCH /me')[0].body).toEqual({ [field]: false });
   });
 
+  test('send the value of the switch itself', async () => {
+    const { server, advanceClock } = await renderScreen(SettingsScreen);
+
+    fireEvent(getSwitch('Messages'), 'valueChange', false);
+    await advanceClock();
+
+    expect(server.getWrites()).toMatchObject([{ body: { notifyMessages: false } }]);
+  });
+
   test('change before the server responds', async () => {
     await renderScreen(SettingsScreen, { responses: { 'PATCH /me': createDeferred().promise } });
 
-    pressTexts('Messages');
+    pressSwitchTitle('Messages');
 
     expect(getSwitch('Messages')).not.toBeChecked();
   });
@@ -51,7 +64,7 @@ describe('notification toggles', () => {
   test('roll back with a message after a failure', async () => {
     const { advanceClock } = await renderScreen(SettingsScreen, { isOffline: true });
 
-    pressTexts('Messages');
+    pressSwitchTitle('Messages');
     await advanceClock();
 
     expect(getSwitch('Messages')).toBeChecked();
@@ -63,7 +76,8 @@ describe('notification toggles', () => {
       responses: { 'PATCH /me': createDeferred().promise },
     });
 
-    pressTexts('Messages', 'Messages');
+    pressSwitchTitle('Messages');
+    pressSwitchTitle('Messages');
     await advanceClock();
 
     expect(server.getWrites()).toHaveLength(1);
@@ -76,7 +90,9 @@ describe('quiet hours', () => {
       platform: { TimePicker: createTimePicker('21:30') },
     });
 
-    pressTexts('Quiet hours', 'Use quiet hours', 'Start', 'Confirm time', 'Save');
+    pressTexts('Quiet hours');
+    pressSwitchTitle('Use quiet hours');
+    pressTexts('Start', 'Confirm time', 'Save');
     await advanceClock();
 
     expect(server.getWrites()[0].body).toEqual({ quietStart: '21:30', quietEnd: '07:00' });
@@ -87,7 +103,9 @@ describe('quiet hours', () => {
       snapshot: QUIET_HOURS_SNAPSHOT,
     });
 
-    pressTexts('22:00–7:00', 'Use quiet hours', 'Save');
+    pressTexts('22:00–7:00');
+    pressSwitchTitle('Use quiet hours');
+    pressTexts('Save');
     await advanceClock();
 
     expect(server.getWrites()[0].body).toEqual({ quietStart: '', quietEnd: '' });
@@ -103,6 +121,18 @@ describe('quiet hours', () => {
 
     expect(screen.getByText('Choose different start and end times.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('do not open the time picker during a save', async () => {
+    await renderScreen(SettingsScreen, {
+      snapshot: QUIET_HOURS_SNAPSHOT,
+      responses: { 'PATCH /me': createDeferred().promise },
+      platform: { TimePicker: createTimePicker('21:30') },
+    });
+
+    pressTexts('Quiet hours', 'Save', 'Start');
+
+    expect(screen.queryByText('Confirm time')).toBeNull();
   });
 });
 

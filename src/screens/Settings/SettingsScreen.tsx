@@ -8,13 +8,13 @@ import { OfflineBanner } from '../../components/OfflineBanner/OfflineBanner';
 import { Row } from '../../components/Row/Row';
 import { Screen } from '../../components/Screen/Screen';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
+import { SignOutButton } from '../../components/SignOutButton/SignOutButton';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUser } from '../../redux/selectors/household';
 import { AppearanceRow } from './components/AppearanceRow';
 import { AutoReturnRow } from './components/AutoReturnRow';
 import { DeleteAccountButton } from './components/DeleteAccountButton';
 import { NotificationSection } from './components/NotificationSection';
-import { SignOutButton } from '../../components/SignOutButton/SignOutButton';
 import { styles } from './SettingsScreen.styles';
 
 export function SettingsScreen() {

@@ -1,7 +1,9 @@
 import { useState } from 'react';
-import { useWrite } from '../../hooks/useWrite';
+import { useBackgroundWrite } from '../../hooks/useBackgroundWrite';
 import type { User } from '../../types/api';
 import { createSerialExecutor } from '../../utils/serialExecutor';
+
+const FAILURE_TEXT = 'That setting wasn’t saved.';
 
 export type NotificationToggle = 'notifyNearby' | 'notifyMessages' | 'notifyPlans';
 
@@ -12,7 +14,7 @@ interface ToggleChange {
 
 /** Displays each change optimistically until its write settles, so a failed write rolls back. */
 export function useNotificationToggles(user: User) {
-  const { runWrite, errorMessage } = useWrite();
+  const { runWrite, errorMessage } = useBackgroundWrite(FAILURE_TEXT);
   const [pendingChanges, setPendingChanges] = useState<ToggleChange[]>([]);
   // Concurrent requests could reach the server out of order.
   const [executeSerially] = useState(createSerialExecutor);
@@ -33,5 +35,9 @@ export function useNotificationToggles(user: User) {
     setPendingChanges(changes => changes.filter(other => other !== change));
   }
 
-  return { isToggleEnabled, setToggle, errorMessage };
+  return {
+    isToggleEnabled,
+    setToggle,
+    errorMessage: errorMessage && `${FAILURE_TEXT} ${errorMessage}`,
+  };
 }

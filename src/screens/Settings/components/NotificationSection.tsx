@@ -38,7 +38,7 @@ export function NotificationSection({ user }: { user: User }) {
         ))}
         <QuietHoursRow user={user} />
       </ListCard>
-      <ErrorBanner message={errorMessage && `That change wasn’t saved. ${errorMessage}`} />
+      <ErrorBanner message={errorMessage} />
       {os === 'ios' && (
         <Footnote>
           On iPhone, alerts from neighbors and from your household can’t arrive while Yardlight is

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner/ErrorBanner';
 import { Sheet } from '../../../components/Sheet/Sheet';
+import { GAP } from '../../../constants/layout';
 import { useWrite } from '../../../hooks/useWrite';
 import type { UpdateUserRequest } from '../../../types/api';
 
@@ -17,7 +19,12 @@ interface SettingSheetProps {
 }
 
 /** Edits one of the user's settings. It is open while mounted, and stays open after a failed save. */
-export function SettingSheet({ changes, validationMessage, ...sheetProps }: SettingSheetProps) {
+export function SettingSheet({
+  changes,
+  validationMessage,
+  children,
+  ...sheetProps
+}: SettingSheetProps) {
   const { runWrite, isBusy, errorMessage } = useWrite();
 
   async function saveChanges() {
@@ -41,6 +48,14 @@ export function SettingSheet({ changes, validationMessage, ...sheetProps }: Sett
           />
         </>
       }
-    />
+    >
+      {/* A time picker must not open during a save: iOS would dismiss only the inner Modal. */}
+      <View style={[styles.fields, isBusy && styles.lockedFields]}>{children}</View>
+    </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: GAP },
+  lockedFields: { pointerEvents: 'none' },
+});

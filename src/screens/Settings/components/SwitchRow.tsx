@@ -1,16 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { StyleSheet, Switch, View } from 'react-native';
 import { Row } from '../../../components/Row/Row';
 import { Touchable } from '../../../components/Touchable/Touchable';
-import type { ThemeColors } from '../../../constants/colors';
-import { RADIUS } from '../../../constants/layout';
-import { usePlatform } from '../../../hooks/usePlatform';
-import { useStyles } from '../../../hooks/useTheme';
-
-const THUMB_SIZE = 24;
-const THUMB_TRAVEL = 20;
-const TRACK_PADDING = 3;
+import { GAP } from '../../../constants/layout';
+import { useTheme } from '../../../hooks/useTheme';
 
 interface SwitchRowProps {
   icon?: LucideIcon;
@@ -19,47 +12,34 @@ interface SwitchRowProps {
   onChange(isOn: boolean): void;
 }
 
-/** The whole row is the switch: one touch target, and one stop for a screen reader. */
+/** Pressing the title also toggles the switch. A screen reader stops only at the switch. */
 export function SwitchRow({ icon, title, isOn, onChange }: SwitchRowProps) {
-  const styles = useStyles(createStyles);
-  const { haptics } = usePlatform();
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
-  }));
-
-  function handlePress() {
-    haptics.triggerFeedback('selection');
-    onChange(!isOn);
-  }
-
+  const { colors } = useTheme();
   return (
-    <Touchable role="switch" aria-label={title} aria-checked={isOn} onPress={handlePress}>
-      <Row
-        icon={icon}
-        title={title}
-        trailing={
-          <View style={[styles.track, isOn && styles.activeTrack]}>
-            <Animated.View style={[styles.thumb, thumbStyle]} />
-          </View>
-        }
+    <View style={styles.row}>
+      <Touchable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!isOn)}
+        style={styles.title}
+      >
+        <Row icon={icon} title={title} />
+      </Touchable>
+      <Switch
+        accessibilityLabel={title}
+        value={isOn}
+        onValueChange={onChange}
+        trackColor={{ false: colors.outline, true: colors.primary }}
+        thumbColor={colors.switchThumb}
+        style={styles.switch}
       />
-    </Touchable>
+    </View>
   );
 }
 
-const createStyles = (colors: ThemeColors) =>
-  StyleSheet.create({
-    track: {
-      width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
-      padding: TRACK_PADDING,
-      borderRadius: RADIUS.pill,
-      backgroundColor: colors.outline,
-    },
-    activeTrack: { backgroundColor: colors.primary },
-    thumb: {
-      width: THUMB_SIZE,
-      height: THUMB_SIZE,
-      borderRadius: RADIUS.pill,
-      backgroundColor: colors.switchThumb,
-    },
-  });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  title: { flex: 1, paddingRight: GAP },
+  switch: { alignSelf: 'center' },
+});
