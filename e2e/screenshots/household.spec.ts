@@ -51,3 +51,12 @@ test('a household without dogs', async ({ server, openDevice }) => {
   await pressButtons(page, 'Add a dog', 'Save');
   await captureScreen(page, 'dog-editor-invalid');
 });
+
+test('a dog that is archived while its editor is open', async ({ server, openDevice }) => {
+  const maya = await createTestHousehold(server);
+  const page = await openDevice(maya);
+  await openHousehold(page, /^Biscuit, /);
+  await maya.api.updateDog(maya.dogs.Biscuit.id, { archived: true });
+  await page.getByRole('button', { name: 'Restore Biscuit' }).waitFor();
+  await captureScreen(page, 'dog-editor-archived');
+});

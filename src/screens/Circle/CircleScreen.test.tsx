@@ -8,6 +8,7 @@ import {
 } from '../../../test/fixtures/records';
 import { createSnapshot } from '../../../test/fixtures/snapshot';
 import { renderScreen } from '../../../test/renderScreen';
+import { MINUTE_MS } from '../../utils/duration';
 import { CircleScreen } from './CircleScreen';
 
 const MEMBER_CIRCLE = createCircle({
@@ -17,6 +18,8 @@ const MEMBER_CIRCLE = createCircle({
 });
 const DISTANT_NEIGHBOR = createNeighbor({ distanceBand: 'over500' });
 const CORNER_HOUSE = createNeighbor({ id: 'corner', name: 'Corner House', dogs: [] });
+const LIST_REPORTS = 'GET /circles/alder-street/reports';
+const ONE_REPORT = { body: { items: [{ message: createMessage(), reportCount: 2 }] } };
 
 const renderCircle = (overrides = {}, options = {}) =>
   renderScreen(CircleScreen, { snapshot: createSnapshot(overrides), ...options });
@@ -36,6 +39,14 @@ describe('states', () => {
 
     expect(screen.getByText('No neighbors yet')).toBeOnTheScreen();
     expect(screen.getByText('The Lindqvists')).toBeOnTheScreen();
+  });
+
+  test('replaces the invitation with an explanation at 50 households', async () => {
+    const householdIds = Array.from({ length: 50 }, (_, index) => `household-${index}`);
+    await renderCircle({ circles: [createCircle({ householdIds })] });
+
+    expect(screen.getByText(/This circle is full/)).toBeOnTheScreen();
+    expect(screen.queryByText('Share code')).toBeNull();
   });
 
   test('shows a neighbor’s dog going out', async () => {
@@ -110,8 +121,17 @@ describe('management', () => {
   });
 
   test('tells the organizer about reported messages', async () => {
-    const body = { items: [{ message: createMessage(), reportCount: 2 }] };
-    await renderCircle({}, { responses: { 'GET /circles/alder-street/reports': { body } } });
+    await renderCircle({}, { responses: { [LIST_REPORTS]: ONE_REPORT } });
+
+    expect(screen.getByText('1 reported message')).toBeOnTheScreen();
+  });
+
+  test('shows a new report within a minute while the screen stays open', async () => {
+    const { server, advanceClock } = await renderCircle();
+    server.setResponse(LIST_REPORTS, ONE_REPORT);
+
+    await advanceClock(MINUTE_MS);
+    await advanceClock();
 
     expect(screen.getByText('1 reported message')).toBeOnTheScreen();
   });

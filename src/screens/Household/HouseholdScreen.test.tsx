@@ -100,6 +100,15 @@ describe('administration', () => {
     expect(server.getWrites()).toMatchObject([{ route }]);
   });
 
+  test('closes the menu of a member who has left', async () => {
+    const { publishSnapshot } = await renderScreen(HouseholdScreen);
+    pressButtons('Options for Sam');
+
+    await publishSnapshot(createSnapshot({ members: [createMember()] }));
+
+    expect(screen.queryByText('Remove from household')).toBeNull();
+  });
+
   test('shows the invite code to the admin', async () => {
     await renderScreen(HouseholdScreen);
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { SettingsButton } from '../../components/Header/SettingsButton';
 import { TabHeader } from '../../components/Header/TabHeader';
 import { ListCard } from '../../components/ListCard/ListCard';
@@ -41,7 +42,7 @@ export function HouseholdScreen() {
       <ListCard>
         <Row icon={ChartColumn} title="Activity" onPress={() => navigation.navigate('Activity')} />
         <Row
-          icon={MapPin}
+          icon={isAdmin ? MapPin : Pencil}
           title={isAdmin ? 'Name and home pin' : 'Household name'}
           onPress={() => navigation.navigate('HouseholdEditor')}
         />

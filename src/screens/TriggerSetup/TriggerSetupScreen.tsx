@@ -24,7 +24,7 @@ export function TriggerSetupScreen({ navigation, route }: RootScreenProps<'Trigg
       <Screen header={<StackHeader title={TITLE} />}>
         <EmptyState
           title="No dogs to mark yet"
-          message="Once you and a neighbor within 500 m both have a dog here, mark who reacts to whom in Circle."
+          message="Once you and a neighbor within 500&nbsp;m both have a dog here, mark who reacts to whom in Circle."
           action={{ label: 'Done', onPress: navigation.goBack }}
         />
       </Screen>

@@ -16,6 +16,8 @@ import { isInRange } from '../../../utils/distanceBand';
 import { createStyles } from '../CircleScreen.styles';
 import { ReportsBanner } from './ReportsBanner';
 
+const MAX_HOUSEHOLD_COUNT = 50;
+
 interface CircleListHeaderProps {
   circle: Circle;
   neighbors: Neighbor[];
@@ -27,7 +29,11 @@ export function CircleListHeader({ circle, neighbors }: CircleListHeaderProps) {
   return (
     <View style={styles.section}>
       <OfflineBanner />
-      <InviteCard kind="circle" group={circle} />
+      {circle.householdIds.length < MAX_HOUSEHOLD_COUNT ? (
+        <InviteCard kind="circle" group={circle} />
+      ) : (
+        <Footnote>This circle is full. Someone new can join once there’s room.</Footnote>
+      )}
       {isOrganizer && <ReportsBanner circleId={circle.id} />}
       <NeighborsHint neighbors={neighbors} />
     </View>
@@ -57,7 +63,7 @@ function NeighborsHint({ neighbors }: { neighbors: Neighbor[] }) {
     <Banner
       tone="warning"
       icon={MapPin}
-      message={`Everyone here is over 500 m away. ${advice}`}
+      message={`Everyone here is over 500\u00a0m away. ${advice}`}
       action={isAdmin ? action : undefined}
     />
   );

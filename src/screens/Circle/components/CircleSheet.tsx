@@ -10,6 +10,7 @@ import { Row } from '../../../components/Row/Row';
 import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
 import { Sheet } from '../../../components/Sheet/Sheet';
 import { useAppSelector } from '../../../redux/hooks';
+import { selectIsOrganizer } from '../../../redux/selectors/circleMembers';
 import { selectNeighbors } from '../../../redux/selectors/circles';
 import { selectHouseholdId } from '../../../redux/selectors/household';
 import type { Circle } from '../../../types/api';
@@ -26,6 +27,7 @@ interface CircleSheetProps {
 export function CircleSheet({ circle, onClose }: CircleSheetProps) {
   const navigation = useNavigation();
   const householdId = useAppSelector(selectHouseholdId);
+  const isOrganizer = useAppSelector(state => selectIsOrganizer(state, circle));
   const neighbors = useAppSelector(selectNeighbors);
   const [isRenaming, setIsRenaming] = useState(false);
   const [confirmation, setConfirmation] = useState<Confirmation>();
@@ -50,7 +52,7 @@ export function CircleSheet({ circle, onClose }: CircleSheetProps) {
       <CircleSwitcher selectedCircleId={circle.id} onSelect={onClose} />
       <SectionHeader variant="overline" title={`Manage ${circle.name}`} />
       <View>
-        {circle.organizerHouseholdId === householdId && (
+        {isOrganizer && (
           <>
             <Row icon={Pencil} title="Rename circle" onPress={() => setIsRenaming(true)} />
             <Row

@@ -1,16 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import { useEffect } from 'react';
 import { Banner } from '../../../components/Banner/Banner';
 import { useReports } from '../../../hooks/useReports';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectLastSyncedAt } from '../../../redux/selectors/connection';
 import { formatCount } from '../../../utils/text';
 
 export function ReportsBanner({ circleId }: { circleId: string }) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const lastSyncedAt = useAppSelector(selectLastSyncedAt);
   const { items = [], hasMore, reload } = useReports(circleId);
 
-  // Reports are not part of the snapshot, so no sync updates them.
-  useEffect(() => navigation.addListener('focus', reload), [navigation, reload]);
+  // Reports are not part of the snapshot. lastSyncedAt changes once a minute while online.
+  useEffect(() => {
+    if (isFocused) {
+      reload();
+    }
+  }, [isFocused, lastSyncedAt, reload]);
 
   if (items.length === 0) {
     return null;

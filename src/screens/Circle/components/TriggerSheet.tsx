@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Badge } from '../../../components/Badge/Badge';
 import { Button } from '../../../components/Button/Button';
 import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { ListCard } from '../../../components/ListCard/ListCard';
@@ -43,12 +44,13 @@ export function TriggerSheet({ dog, onClose }: TriggerSheetProps) {
       <Row
         leading={<DogAvatar dog={dog} size={56} />}
         title={dog.name}
-        subtitle={`${dog.householdName} · ${DISTANCE_BAND_LABELS[dog.distanceBand]}`}
+        badge={<Badge tone="neutral" label={DISTANCE_BAND_LABELS[dog.distanceBand]} />}
+        subtitle={dog.householdName}
       />
       <Text color="textMuted">
         {isInRange(dog.distanceBand)
           ? `Choose who reacts, and we’ll warn you when ${dog.name} is out.`
-          : `Warnings reach 500 m, so you won’t get any about ${dog.name}.`}
+          : `Warnings reach 500\u00a0m, so you won’t get any about ${dog.name}.`}
       </Text>
       <ListCard isInset>
         {ownDogs.map(ownDog => (

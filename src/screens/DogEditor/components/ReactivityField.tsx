@@ -35,8 +35,8 @@ export function ReactivityField({ control }: { control: Control<DogFormValues> }
       </Select>
       <Footnote>
         {field.value === 'high'
-          ? 'While this dog is out, every neighbor within 500 m is warned before letting theirs out.'
-          : 'Choose High to warn every neighbor within 500 m while this dog is out.'}
+          ? 'While this dog is out, every neighbor within 500\u00a0m is warned before letting theirs out.'
+          : 'Choose High to warn every neighbor within 500\u00a0m while this dog is out.'}
       </Footnote>
     </View>
   );

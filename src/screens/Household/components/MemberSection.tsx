@@ -20,7 +20,8 @@ export function MemberSection({ householdId }: { householdId: string }) {
   const userId = useAppSelector(selectUserId);
   const isAdmin = useAppSelector(selectIsAdmin);
   const now = useNow(HOUR_MS);
-  const [selectedMember, setSelectedMember] = useState<Member>();
+  const [selectedUserId, setSelectedUserId] = useState<string>();
+  const selectedMember = members.find(member => member.userId === selectedUserId);
 
   function renderAccessory(member: Member) {
     if (member.role === 'admin') {
@@ -32,7 +33,7 @@ export function MemberSection({ householdId }: { householdId: string }) {
           variant="plain"
           icon={Ellipsis}
           accessibilityLabel={`Options for ${member.displayName}`}
-          onPress={() => setSelectedMember(member)}
+          onPress={() => setSelectedUserId(member.userId)}
         />
       )
     );
@@ -56,7 +57,7 @@ export function MemberSection({ householdId }: { householdId: string }) {
         <MemberMenu
           householdId={householdId}
           member={selectedMember}
-          onClose={() => setSelectedMember(undefined)}
+          onClose={() => setSelectedUserId(undefined)}
         />
       )}
     </>

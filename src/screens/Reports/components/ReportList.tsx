@@ -14,6 +14,15 @@ export function ReportList({ circleId }: { circleId: string }) {
   const { items, hasMore, errorMessage, loadMore, reload } = useReports(circleId);
 
   function renderFooter() {
+    if (errorMessage && !items) {
+      return (
+        <EmptyState
+          title="We couldn’t load the reports"
+          message={errorMessage}
+          action={{ label: 'Try again', onPress: reload }}
+        />
+      );
+    }
     if (errorMessage) {
       return <ErrorBanner message={errorMessage} onRetry={reload} />;
     }

@@ -1,4 +1,5 @@
 import { FlatList, View } from 'react-native';
+import { Badge } from '../../../components/Badge/Badge';
 import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { ListCard } from '../../../components/ListCard/ListCard';
 import { OfflineBanner } from '../../../components/OfflineBanner/OfflineBanner';
@@ -49,7 +50,8 @@ export function CandidateList({ dog, candidates }: CandidateListProps) {
             fromDog={dog}
             toDog={candidate}
             title={candidate.name}
-            subtitle={`${candidate.householdName} · ${DISTANCE_BAND_LABELS[candidate.distanceBand]}`}
+            badge={<Badge tone="neutral" label={DISTANCE_BAND_LABELS[candidate.distanceBand]} />}
+            subtitle={candidate.householdName}
             leading={<DogAvatar dog={candidate} />}
           />
         </ListCard>
