@@ -13,9 +13,10 @@ interface LinkedDog {
   name: string;
 }
 
-interface TriggerLinkRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leading' | 'badge'> {
+interface TriggerLinkRowProps extends Pick<RowProps, 'title' | 'leading' | 'badge'> {
   fromDog: LinkedDog;
   toDog: LinkedDog;
+  subtitle?: string;
 }
 
 /** A checkbox that saves or deletes one trigger link when it is pressed. */
@@ -33,6 +34,7 @@ export function TriggerLinkRow({ fromDog, toDog, ...rowProps }: TriggerLinkRowPr
       <Touchable
         role="checkbox"
         aria-label={`${fromDog.name} reacts to ${toDog.name}`}
+        accessibilityHint={rowProps.subtitle}
         aria-checked={isLinked}
         aria-busy={isBusy}
         disabled={isBusy}

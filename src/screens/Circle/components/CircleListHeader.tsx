@@ -32,7 +32,7 @@ export function CircleListHeader({ circle, neighbors }: CircleListHeaderProps) {
       {circle.householdIds.length < MAX_HOUSEHOLD_COUNT ? (
         <InviteCard kind="circle" group={circle} />
       ) : (
-        <Footnote>This circle is full. Someone new can join once there’s room.</Footnote>
+        <Footnote>This circle is full, so nobody new can join.</Footnote>
       )}
       {isOrganizer && <ReportsBanner circleId={circle.id} />}
       <NeighborsHint neighbors={neighbors} />
