@@ -1,17 +1,27 @@
 // Starts the dev server, Metro and the browser preview. Ctrl-C, or the exit of one, stops them all.
-import concurrently from 'concurrently';
+import concurrently, { type Command } from 'concurrently';
 import { PORTS } from './ports';
 
 const host = process.env.DEV_HOST ?? '127.0.0.1';
 const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 
-const addresses = `
-  Preview  http://${host}:${PORTS.preview}  (open this in a browser)
+const summary = `
+  Preview  http://${host}:${PORTS.preview}  (open this; it lists the test logins)
   Server   http://${host}:${PORTS.server}
   Metro    http://${host}:${PORTS.metro}
 
   Ctrl-C stops all three. Data is kept in server/dev.db; delete it to start over.
 `;
+
+function waitForOutput(command: Command, text: string): Promise<void> {
+  return new Promise(resolve => {
+    command.stdout.subscribe(output => {
+      if (output.includes(text)) {
+        resolve();
+      }
+    });
+  });
+}
 
 console.log('Compiling the server. The first time takes a few minutes.');
 
@@ -33,13 +43,11 @@ const { commands, result } = concurrently(
   { killOthersOn: ['success', 'failure'], additionalArguments: process.argv.slice(2) },
 );
 
-// Printed last, below the test logins, so that Metro's banner does not scroll the addresses away.
-const [server] = commands;
-server.stdout.subscribe(output => {
-  if (output.includes('Listening on')) {
-    console.log(addresses);
-  }
-});
+// Printed last, so that Metro's banner does not scroll the addresses away.
+const [server, metro] = commands;
+Promise.all([waitForOutput(server, 'Listening on'), waitForOutput(metro, 'Welcome to Metro')]).then(
+  () => console.log(summary),
+);
 
 result.catch(() => {
   process.exitCode = 1;
