@@ -100,6 +100,15 @@ describe('onboarding', () => {
     expect(app.getRouteName()).toBe('Home');
   });
 
+  test('does not resume step 3 for another user', async () => {
+    const app = await renderCircleStep();
+    await act(async () => app.store.dispatch(signedIn({ userId: 'sam', passwordPrompt: null })));
+
+    await app.restartApp();
+
+    expect(app.getRouteName()).toBe('Home');
+  });
+
   test('omits step 3 after joining a household that has a circle', async () => {
     const app = await renderApp({ snapshot: SNAPSHOT_WITHOUT_HOUSEHOLD });
     app.acceptWrite('POST /households/join', createHousehold(), createSnapshot());

@@ -3,7 +3,8 @@ import { InvitationSheet } from '../components/InvitationSheet/InvitationSheet';
 import { Screen } from '../components/Screen/Screen';
 import { useInvitationLinks } from '../hooks/useInvitationLinks';
 import { useAppSelector } from '../redux/hooks';
-import { selectSessionStage, type SessionStage } from '../redux/selectors/sessionStage';
+import { selectOnboardingStep } from '../redux/selectors/onboarding';
+import { selectSessionStage } from '../redux/selectors/sessionStage';
 import { ActivityScreen } from '../screens/Activity/ActivityScreen';
 import { AddCircleScreen } from '../screens/AddCircle/AddCircleScreen';
 import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen';
@@ -22,10 +23,9 @@ import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { SignUpScreen } from '../screens/SignUp/SignUpScreen';
 import { TriggerSetupScreen } from '../screens/TriggerSetup/TriggerSetupScreen';
-import { useWasOnboarding } from './onboardingFlag';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
-import { useOnboardingStep } from './useOnboardingStep';
+import { useTriggerSetupOffer } from './useTriggerSetupOffer';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -65,22 +65,13 @@ const MAIN_SCREENS = (
 
 export function RootNavigator() {
   useInvitationLinks();
+  useTriggerSetupOffer();
   const stage = useAppSelector(selectSessionStage);
-  const wasOnboarding = useWasOnboarding();
-  if (stage === 'restoring' || wasOnboarding === undefined) {
+  const isOnboarding = useAppSelector(selectOnboardingStep) !== null;
+  if (stage === 'restoring') {
     return <Screen>{null}</Screen>;
   }
-  return <StageNavigator stage={stage} wasOnboarding={wasOnboarding} />;
-}
-
-interface StageNavigatorProps {
-  stage: Exclude<SessionStage, 'restoring'>;
-  wasOnboarding: boolean;
-}
-
-function StageNavigator({ stage, wasOnboarding }: StageNavigatorProps) {
-  const { step, skipCircleStep } = useOnboardingStep(wasOnboarding);
-  const isInMainApp = stage === 'ready' && !step;
+  const isInMainApp = stage === 'ready' && !isOnboarding;
   return (
     <>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -95,10 +86,12 @@ function StageNavigator({ stage, wasOnboarding }: StageNavigatorProps) {
         {stage === 'loading' && (
           <Stack.Screen name="Loading" component={LoadingScreen} options={STAGE_ROOT_OPTIONS} />
         )}
-        {stage === 'ready' && step && (
-          <Stack.Screen name="Onboarding" options={STAGE_ROOT_OPTIONS}>
-            {() => <OnboardingScreen step={step} onSkipCircleStep={skipCircleStep} />}
-          </Stack.Screen>
+        {stage === 'ready' && isOnboarding && (
+          <Stack.Screen
+            name="Onboarding"
+            component={OnboardingScreen}
+            options={STAGE_ROOT_OPTIONS}
+          />
         )}
         {isInMainApp && MAIN_SCREENS}
       </Stack.Navigator>

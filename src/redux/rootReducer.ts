@@ -2,6 +2,7 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { connectionSlice, getStaleStatus } from './slices/connectionSlice';
 import { noticesSlice } from './slices/noticesSlice';
 import { notificationsSlice } from './slices/notificationsSlice';
+import { onboardingSlice } from './slices/onboardingSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { sessionSlice, signedIn, signedOut } from './slices/sessionSlice';
 import { snapshotSlice } from './slices/snapshotSlice';
@@ -11,6 +12,7 @@ const combinedReducer = combineSlices(
   connectionSlice,
   noticesSlice,
   notificationsSlice,
+  onboardingSlice,
   preferencesSlice,
   sessionSlice,
   snapshotSlice,

@@ -9,6 +9,7 @@ export interface StoredState {
   session: SessionState;
   stateChangeQueue: QueueEntry[];
   preferences: PreferencesState;
+  isOnboarding: boolean;
   profiles: Profiles | null;
   dogStatus: DogStatus | null;
   plans: Plan[];

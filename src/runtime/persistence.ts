@@ -19,6 +19,7 @@ const RECORD_SELECTORS: { [Name in RecordName]: (state: RootState) => StoredStat
   session: state => state.session,
   stateChangeQueue: state => state.stateChangeQueue.entries,
   preferences: state => state.preferences,
+  isOnboarding: state => state.onboarding.isInProgress,
   profiles: state => state.snapshot.profiles,
   dogStatus: state => state.snapshot.dogStatus,
   plans: state => state.snapshot.plans,

@@ -3,7 +3,7 @@ import type { Transport } from '../../src/runtime/createServices';
 import type { Problem, ProblemCode, Snapshot } from '../../src/types/api';
 import { FakeWebSocket } from './FakeWebSocket';
 
-export interface FakeRequest {
+interface FakeRequest {
   /** The method and the path: "POST /dogs/biscuit/state". */
   route: string;
   body: unknown;

@@ -1,25 +1,11 @@
+import { getOnboardingStep } from '../../utils/onboardingStep';
 import type { RootState } from '../rootReducer';
-import { selectCircles, selectHasNeighborDogInRange } from './circles';
-import { selectActiveDogs, selectHousehold, selectUser } from './household';
+import { selectHasNeighborDogInRange } from './circles';
+import { selectActiveDogs } from './household';
 
-export const ONBOARDING_STEPS = ['name', 'household', 'circle'] as const;
-
-export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
-
-/** Null when every step is complete, and before the first snapshot. */
-export function selectFirstIncompleteStep(state: RootState): OnboardingStep | null {
-  const user = selectUser(state);
-  if (!user) {
-    return null;
-  }
-  if (user.displayName === '') {
-    return 'name';
-  }
-  if (!selectHousehold(state)) {
-    return 'household';
-  }
-  return selectCircles(state).length === 0 ? 'circle' : null;
-}
+/** Null outside onboarding, and before the first snapshot. */
+export const selectOnboardingStep = ({ snapshot, onboarding }: RootState) =>
+  snapshot.profiles && getOnboardingStep(snapshot.profiles, onboarding.isInProgress);
 
 export const selectShouldOfferTriggerSetup = (state: RootState) =>
   selectActiveDogs(state).length > 0 && selectHasNeighborDogInRange(state);

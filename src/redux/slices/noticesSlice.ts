@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { entryDropped } from './stateChangeQueueSlice';
 
-export interface Notice {
+interface Notice {
   id: string;
   text: string;
 }

@@ -4,13 +4,12 @@ import { createUser } from '../../../test/fixtures/records';
 import { createNewUserSnapshot } from '../../../test/fixtures/snapshot';
 import { renderScreen } from '../../../test/renderScreen';
 import { fillField, pressControl } from '../../../test/userActions';
-import type { OnboardingStep } from '../../redux/selectors/onboarding';
 import { OnboardingScreen } from './OnboardingScreen';
 
-function renderStep(step: OnboardingStep, accuracyM = 8) {
+function renderOnboarding({ displayName = 'Maya', accuracyM = 8 } = {}) {
   const coordinates = { latitude: 45.5231, longitude: -122.6412 };
-  return renderScreen(() => <OnboardingScreen step={step} onSkipCircleStep={jest.fn()} />, {
-    snapshot: createNewUserSnapshot({ user: createUser() }),
+  return renderScreen(OnboardingScreen, {
+    snapshot: createNewUserSnapshot({ user: createUser({ displayName }) }),
     platform: {
       location: { getCurrentLocation: async () => ({ status: 'found', coordinates, accuracyM }) },
     },
@@ -18,7 +17,7 @@ function renderStep(step: OnboardingStep, accuracyM = 8) {
 }
 
 async function renderPinPage(accuracyM?: number) {
-  const fixture = await renderStep('household', accuracyM);
+  const fixture = await renderOnboarding({ accuracyM });
   await fillField('Household name', ' Blue House ');
   await pressControl('Continue');
   return fixture;
@@ -27,7 +26,7 @@ async function renderPinPage(accuracyM?: number) {
 afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
 test('rejects a display name of one character', async () => {
-  await renderStep('name');
+  await renderOnboarding({ displayName: '' });
   await fillField('Display name', 'M');
 
   await pressControl('Continue');
@@ -36,7 +35,7 @@ test('rejects a display name of one character', async () => {
 });
 
 test('goes back from step 2 to the saved display name', async () => {
-  await renderStep('household');
+  await renderOnboarding();
 
   await pressControl('Back');
 

@@ -1,21 +1,17 @@
-import type { OnboardingStep } from '../../redux/selectors/onboarding';
+import { useAppSelector } from '../../redux/hooks';
+import { selectOnboardingStep } from '../../redux/selectors/onboarding';
 import { CircleStep } from './components/CircleStep';
 import { HouseholdStep } from './components/HouseholdStep';
 import { NameStep } from './components/NameStep';
 
-interface OnboardingScreenProps {
-  /** Follows the snapshot: a step ends when the sync after its write arrives. */
-  step: OnboardingStep;
-  onSkipCircleStep(): void;
-}
-
-export function OnboardingScreen({ step, onSkipCircleStep }: OnboardingScreenProps) {
-  switch (step) {
-    case 'name':
-      return <NameStep />;
-    case 'household':
-      return <HouseholdStep />;
-    case 'circle':
-      return <CircleStep onSkip={onSkipCircleStep} />;
-  }
+/** Follows the snapshot: a step ends when the sync after its write arrives. */
+export function OnboardingScreen() {
+  const step = useAppSelector(selectOnboardingStep);
+  return (
+    <>
+      {step === 'name' && <NameStep />}
+      {step === 'household' && <HouseholdStep />}
+      {step === 'circle' && <CircleStep />}
+    </>
+  );
 }

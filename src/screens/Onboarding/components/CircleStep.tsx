@@ -4,11 +4,12 @@ import { GroupFields } from '../../../components/GroupForm/GroupFields';
 import { useCircleForm } from '../../../components/GroupForm/useCircleForm';
 import { announceAddedCircle } from '../../../hooks/useOpenAddedCircle';
 import { useAppDispatch } from '../../../redux/hooks';
+import { circleStepSkipped } from '../../../redux/slices/onboardingSlice';
 import { clearInvitation } from '../../../redux/thunks/invitations';
 import { useInvitationPrefill } from '../useInvitationPrefill';
 import { StepLayout } from './StepLayout';
 
-export function CircleStep({ onSkip }: { onSkip(): void }) {
+export function CircleStep() {
   const dispatch = useAppDispatch();
   const { fieldProps, errorMessage, buttonProps } = useCircleForm({
     mode: 'create',
@@ -18,7 +19,7 @@ export function CircleStep({ onSkip }: { onSkip(): void }) {
 
   function skipStep() {
     dispatch(clearInvitation('circle'));
-    onSkip();
+    dispatch(circleStepSkipped());
   }
 
   return (

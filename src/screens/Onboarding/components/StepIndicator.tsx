@@ -6,7 +6,7 @@ import { Text } from '../../../components/Text/Text';
 import type { ThemeColors } from '../../../constants/colors';
 import { RADIUS } from '../../../constants/layout';
 import { useStyles } from '../../../hooks/useTheme';
-import { ONBOARDING_STEPS, type OnboardingStep } from '../../../redux/selectors/onboarding';
+import { ONBOARDING_STEPS, type OnboardingStep } from '../../../utils/onboardingStep';
 
 export function StepIndicator({ step }: { step: OnboardingStep }) {
   const styles = useStyles(createStyles);

@@ -7,7 +7,7 @@ import { OfflineBanner } from '../../../components/OfflineBanner/OfflineBanner';
 import { Screen } from '../../../components/Screen/Screen';
 import { ScreenIntro } from '../../../components/ScreenIntro/ScreenIntro';
 import { MIN_TOUCH_TARGET } from '../../../constants/layout';
-import type { OnboardingStep } from '../../../redux/selectors/onboarding';
+import type { OnboardingStep } from '../../../utils/onboardingStep';
 import { SignOutIconButton } from './SignOutIconButton';
 import { StepIndicator } from './StepIndicator';
 
