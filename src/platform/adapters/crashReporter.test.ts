@@ -42,11 +42,40 @@ test('collects no breadcrumbs, sessions or personal data', () => {
   });
 });
 
-test('removes the fields of a thrown object from an event', () => {
-  createCrashReporter(DSN);
-  const event = { user: { id: 'user-1' }, extra: { __serialized__: { homeLat: 45.5231 } } };
+describe('beforeSend', () => {
+  const USER_TEXT = 'Could you wait?';
 
-  expect(Sentry.init.mock.lastCall[0].beforeSend(event)).toEqual({ user: { id: 'user-1' } });
+  function processEvent(event) {
+    createCrashReporter(DSN);
+    return Sentry.init.mock.lastCall[0].beforeSend(event);
+  }
+
+  function createErrorEvent(fields) {
+    return { user: { id: 'user-1' }, exception: { values: [{ type: 'TypeError', ...fields }] } };
+  }
+
+  test.each([
+    ['the message of an error', createErrorEvent({ value: USER_TEXT })],
+    ['a thrown string', { message: USER_TEXT }],
+    ['the fields of a thrown object', { extra: { __serialized__: { text: USER_TEXT } } }],
+    [
+      'a message line that was parsed as a stack frame',
+      createErrorEvent({ stacktrace: { frames: [{ filename: `app:///${USER_TEXT}` }] } }),
+    ],
+  ])('removes %s', (_description, event) => {
+    expect(JSON.stringify(processEvent(event))).not.toContain(USER_TEXT);
+  });
+
+  test.each([
+    { filename: 'app:///index.android.bundle' },
+    { filename: 'app:///main.jsbundle' },
+    { platform: 'java' },
+    { platform: 'cocoa' },
+  ])('keeps an event with the stack frame %j', frame => {
+    const event = createErrorEvent({ stacktrace: { frames: [frame] } });
+
+    expect(processEvent(event)).toEqual(event);
+  });
 });
 
 test.each([
