@@ -66,7 +66,7 @@ export interface LocalNotifications {
    * A background task lasts until the promise of listener settles.
    */
   onPress(listener: (press: NotificationPress) => Promise<void>): Unsubscribe;
-  /** Keeps the process and its socket alive on Android. Call it only in the foreground. */
+  /** Keeps the process and its socket alive on Android. In the background it may do nothing. */
   startForegroundService(): Promise<void>;
   stopForegroundService(): Promise<void>;
 }

@@ -177,6 +177,26 @@ describe('iOS', () => {
   });
 });
 
+describe('a failed start of the foreground service', () => {
+  function startWithFailure(message) {
+    const { adapter, nativeModule } = loadAdapter('android');
+    nativeModule.displayNotification.mockRejectedValue(new Error(message));
+    return adapter.startForegroundService();
+  }
+
+  test('resolves when Android refuses a start from the background', async () => {
+    const result = startWithFailure('android.app.ForegroundServiceStartNotAllowedException');
+
+    await expect(result).resolves.toBeUndefined();
+  });
+
+  test('rejects for any other cause', async () => {
+    const result = startWithFailure('java.lang.SecurityException');
+
+    await expect(result).rejects.toThrow('SecurityException');
+  });
+});
+
 describe('permission', () => {
   test.each([
     ['ios', 18, 'NOT_DETERMINED', 'undetermined'],

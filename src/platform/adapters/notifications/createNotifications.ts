@@ -37,6 +37,13 @@ async function getAlarmType(): Promise<AlarmType> {
     : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
 }
 
+/** Android 12 and later can refuse a start from the background. The next foreground retries it. */
+function ignoreBackgroundRestriction(error: Error): void {
+  if (!error.message.includes('ForegroundServiceStartNotAllowedException')) {
+    throw error;
+  }
+}
+
 function decodeEntries(entries: { notification: Notification }[]): AppNotification[] {
   return entries.flatMap(({ notification }) => decodeNotification(notification) ?? []);
 }
@@ -85,7 +92,9 @@ export function createNotifications(): LocalNotifications {
     async startForegroundService() {
       if (isAndroid) {
         await configuration;
-        await notifee.displayNotification(FOREGROUND_SERVICE_NOTIFICATION);
+        await notifee
+          .displayNotification(FOREGROUND_SERVICE_NOTIFICATION)
+          .catch(ignoreBackgroundRestriction);
       }
     },
     async stopForegroundService() {
