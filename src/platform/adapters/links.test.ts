@@ -9,8 +9,9 @@ beforeEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
 test.each([
   [INVITE_URL, INVITE_URL],
+  ['', null],
   [undefined, null],
-])('maps the initial URL %s of the iOS scene to %s', async (sceneUrl, expectedUrl) => {
+])('maps the initial URL %j of the iOS scene to %s', async (sceneUrl, expectedUrl) => {
   Settings.set({ InitialURL: sceneUrl });
 
   expect(await links.getInitialUrl()).toBe(expectedUrl);
