@@ -67,6 +67,10 @@ export const LAYERS: Layer[] = [
 ];
 
 export function findLayer(tags: Record<string, unknown>, isLine: boolean): Layer | undefined {
+  // A tunnel would be drawn across the buildings above it.
+  if (tags.tunnel === 'yes') {
+    return undefined;
+  }
   return LAYERS.find(
     layer =>
       (layer.lineWidth !== undefined) === isLine &&

@@ -64,7 +64,9 @@ function parseFeature(feature: Feature<Geometry | null> | null, featureIndex: nu
   }
   const tags = feature.properties ?? {};
   const layer = findLayer(tags, /LineString$/.test(feature.geometry?.type ?? ''));
-  const paths = listPaths(feature.geometry).map(path => parsePathPoints(path, featureIndex));
+  const paths = listPaths(feature.geometry)
+    .map(path => parsePathPoints(path, featureIndex))
+    .filter(path => path.length > 0);
   const points = paths.flat();
   if (!layer || points.length === 0) {
     return [];

@@ -71,14 +71,35 @@ function listSectionLabels(text: string, section: [MapPoint, MapPoint], zoom: nu
   });
 }
 
+function isContinuation(path: MapPoint[], nextPath: MapPoint[]): boolean {
+  return computeDistance(path[path.length - 1], nextPath[0]) === 0;
+}
+
+/** OpenStreetMap splits a street into ways, many of which are too short for a label. */
+function joinPaths(paths: MapPoint[][]): MapPoint[][] {
+  let joinedPaths: MapPoint[][] = [];
+  for (const path of paths) {
+    const previousPath = joinedPaths.find(other => isContinuation(other, path)) ?? [];
+    const remainingPaths = joinedPaths.filter(other => other !== previousPath);
+    const nextPath = remainingPaths.find(other => isContinuation(path, other)) ?? [];
+    joinedPaths = remainingPaths.filter(other => other !== nextPath);
+    joinedPaths.push([...previousPath.slice(0, -1), ...path, ...nextPath.slice(1)]);
+  }
+  return joinedPaths;
+}
+
 /** Returns every position at which a street name fits, major roads first. */
 export function listStreetLabels(shapes: Shape[], zoom: number): Label[] {
   const labeledLayers = LAYERS.filter(layer => zoom >= (layer.labelMinZoom ?? Infinity)).reverse();
-  return sortByLayer(shapes, labeledLayers).flatMap(({ name, paths }) =>
-    name
-      ? paths
-          .flatMap(listStraightSections)
-          .flatMap(section => listSectionLabels(name, section, zoom))
-      : [],
+  const pathsByName = new Map<string, MapPoint[][]>();
+  for (const { name, paths } of sortByLayer(shapes, labeledLayers)) {
+    if (name) {
+      pathsByName.set(name, [...(pathsByName.get(name) ?? []), ...paths]);
+    }
+  }
+  return Array.from(pathsByName).flatMap(([name, paths]) =>
+    joinPaths(paths)
+      .flatMap(listStraightSections)
+      .flatMap(section => listSectionLabels(name, section, zoom)),
   );
 }
