@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type CSSProperties, type PointerEvent } from 'react';
-import { MAP_COLORS, MAX_ZOOM, MIN_ZOOM, TILE_SIZE } from '../../src/constants/map';
+import { MAX_ZOOM, MIN_ZOOM, TILE_SIZE } from '../../src/constants/map';
+import { MapFrame } from '../../src/platform/adapters/MapView/MapFrame';
 import type { MapCamera, MapViewProps } from '../../src/platform/types';
 import { projectCoordinates, unprojectPoint, type MapPoint } from '../../src/utils/webMercator';
 
@@ -16,7 +17,6 @@ const CONTAINER_STYLE: CSSProperties = {
   position: 'absolute',
   inset: 0,
   overflow: 'hidden',
-  background: MAP_COLORS.land,
   cursor: 'grab',
   touchAction: 'none',
   userSelect: 'none',
@@ -85,18 +85,19 @@ export function FakeMapView({ camera, onCameraChange }: MapViewProps) {
   }
 
   return (
-    <div
-      ref={containerRef}
-      data-testid="map"
-      style={CONTAINER_STYLE}
-      onPointerDown={startDrag}
-      onPointerMove={event => drag && setDrag({ ...drag, current: getPointerPosition(event) })}
-      onPointerUp={endDrag}
-      onPointerCancel={() => setDrag(null)}
-    >
-      {listTiles(drag ? panCamera(camera, drag) : camera).map(({ key, style }) => (
-        <div key={key} style={style} />
-      ))}
-    </div>
+    <MapFrame>
+      <div
+        ref={containerRef}
+        style={CONTAINER_STYLE}
+        onPointerDown={startDrag}
+        onPointerMove={event => drag && setDrag({ ...drag, current: getPointerPosition(event) })}
+        onPointerUp={endDrag}
+        onPointerCancel={() => setDrag(null)}
+      >
+        {listTiles(drag ? panCamera(camera, drag) : camera).map(({ key, style }) => (
+          <div key={key} style={style} />
+        ))}
+      </div>
+    </MapFrame>
   );
 }
