@@ -1,7 +1,6 @@
 // Gradle and Xcode run this before they compile: checkBuildSettings.mts <android|ios> <Debug|Release>
 import { existsSync, readFileSync } from 'node:fs';
-import { parseEnv } from 'node:util';
-import { validateBuildSettings } from './validateBuildSettings';
+import { parseSettings, validateBuildSettings } from './validateBuildSettings';
 
 function readOptionalFile(filePath: string): string | null {
   return existsSync(filePath) ? readFileSync(filePath, 'utf8') : null;
@@ -15,7 +14,7 @@ const settingsText = ENVFILE ? readFileSync(ENVFILE, 'utf8') : readOptionalFile(
 const errors = validateBuildSettings({
   platform,
   isRelease: configuration !== 'Debug',
-  settings: { ...parseEnv(settingsText ?? '') },
+  settings: parseSettings(settingsText ?? ''),
   environment: process.env,
   regionList: readOptionalFile('tiles/regions.txt'),
 });

@@ -1,4 +1,4 @@
-import { validateBuildSettings } from './validateBuildSettings';
+import { parseSettings, validateBuildSettings } from './validateBuildSettings';
 
 const API_URL = 'https://yardlight.example';
 const DEBUG_BUILD = {
@@ -68,4 +68,24 @@ test.each([
   const build = { ...RELEASE_BUILD, [source]: { ...RELEASE_BUILD[source], [name]: value } };
 
   expect(validateBuildSettings(build)).toEqual([expect.stringContaining(name)]);
+});
+
+test('parses quoted, exported and empty values between comment lines', () => {
+  const text = '# Optional\r\nSENTRY_DSN=\r\n\r\nexport API_URL = "https://yardlight.example"\r\n';
+
+  expect(parseSettings(text)).toEqual({ SENTRY_DSN: '', API_URL: 'https://yardlight.example' });
+});
+
+test('rejects a comment after a value, which would be compiled into that value', () => {
+  const settings = parseSettings('API_URL=https://yardlight.example # production');
+
+  const errors = validateBuildSettings({
+    platform: 'ios',
+    isRelease: false,
+    settings,
+    environment: {},
+    regionList: '',
+  });
+
+  expect(errors).toEqual([expect.stringContaining('API_URL in .env contains "#"')]);
 });

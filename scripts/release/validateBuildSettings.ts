@@ -20,6 +20,12 @@ const ANDROID_SIGNING_VARIABLES = [
   'ANDROID_KEY_PASSWORD',
 ];
 
+/** Parses .env as react-native-config does: a comment after a value is part of the value. */
+export function parseSettings(text: string): Variables {
+  const matches = text.matchAll(/^\s*(?:export\s+)?([\w.-]+)\s*=[ \t]*['"]?(.*?)['"]?\s*$/gm);
+  return Object.fromEntries(Array.from(matches, ([, name, value]) => [name, value]));
+}
+
 function validateRelease({ settings, regionList }: NativeBuild): string[] {
   const errors = [];
   const apiUrl = settings.API_URL ?? '';
@@ -54,6 +60,11 @@ export function validateBuildSettings(build: NativeBuild): string[] {
       name =>
         `${name} in .env would be compiled into the app; allowed: ${SETTING_NAMES.join(', ')}`,
     );
+  for (const name of SETTING_NAMES) {
+    if (build.settings[name]?.includes('#')) {
+      errors.push(`${name} in .env contains "#"; move the comment to its own line`);
+    }
+  }
   if (build.regionList === null) {
     errors.push('the map tiles are missing; run `npm run tiles`');
   }
