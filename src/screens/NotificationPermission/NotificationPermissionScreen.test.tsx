@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeNotifications } from '../../../test/fakes/fakeNotifications';
 import { renderScreen } from '../../../test/renderScreen';
 import { selectNotificationPermission } from '../../redux/selectors/notifications';
+import { foregroundChanged } from '../../redux/slices/connectionSlice';
 import { NotificationPermissionScreen } from './NotificationPermissionScreen';
 
 function renderExplainer(confirmPermission = () => true) {
@@ -22,6 +23,20 @@ test.each([
   await advanceClock();
 
   expect(selectNotificationPermission(store.getState())).toBe(expectedPermission);
+  expect(getCurrentRoute().name).toBe('Previous');
+});
+
+test('goes back without waiting for a pending sync', async () => {
+  const { store, server, advanceClock, getCurrentRoute } = await renderExplainer();
+  server.setResponse('GET /sync', new Promise(() => {}));
+  act(() => {
+    store.dispatch(foregroundChanged(false));
+    store.dispatch(foregroundChanged(true));
+  });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Turn on notifications' }));
+  await advanceClock();
+
   expect(getCurrentRoute().name).toBe('Previous');
 });
 

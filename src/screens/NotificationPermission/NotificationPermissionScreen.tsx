@@ -19,7 +19,7 @@ import { AlertIllustration } from './components/AlertIllustration';
 import { styles } from './NotificationPermissionScreen.styles';
 
 const NEARBY_ALERT_DETAILS = {
-  android: 'A silent notification keeps these coming while the app is closed.',
+  android: 'These arrive even while Yardlight is closed.',
   ios: 'On iPhone these arrive only while Yardlight is open.',
 };
 
@@ -30,10 +30,8 @@ export function NotificationPermissionScreen() {
   const { runWrite, isBusy, errorMessage } = useWrite();
 
   async function requestPermission() {
-    const result = await runWrite(() => dispatch(requestNotificationPermission()));
-    if (result.ok) {
-      navigation.goBack();
-    }
+    await dispatch(requestNotificationPermission());
+    navigation.goBack();
   }
 
   return (
@@ -46,7 +44,7 @@ export function NotificationPermissionScreen() {
             label="Turn on notifications"
             icon={BellRing}
             isBusy={isBusy}
-            onPress={requestPermission}
+            onPress={() => runWrite(requestPermission)}
           />
           <Button label="Not now" variant="text" disabled={isBusy} onPress={navigation.goBack} />
         </>
