@@ -19,7 +19,8 @@ CREATE TABLE dogs (
   state_changed_by TEXT REFERENCES users ON DELETE SET NULL,
   expected_return_at DATETIME,
   latest_outing_id TEXT NOT NULL,
-  created_at DATETIME NOT NULL
+  created_at DATETIME NOT NULL,
+  UNIQUE (id, household_id)
 );
 CREATE INDEX dogs_household_id_state ON dogs (household_id, state, state_changed_at);
 CREATE INDEX dogs_state_changed_by ON dogs (state_changed_by);
@@ -36,8 +37,8 @@ CREATE INDEX trigger_links_created_by ON trigger_links (created_by);
 
 CREATE TABLE outings (
   id TEXT PRIMARY KEY,
-  dog_id TEXT NOT NULL REFERENCES dogs ON DELETE CASCADE,
-  household_id TEXT NOT NULL REFERENCES households ON DELETE CASCADE,
+  dog_id TEXT NOT NULL,
+  household_id TEXT NOT NULL,
   started_at DATETIME NOT NULL,
   started_by TEXT REFERENCES users ON DELETE SET NULL,
   last_session_id TEXT NOT NULL,
@@ -49,7 +50,9 @@ CREATE TABLE outings (
   overlap_overridden BOOLEAN NOT NULL,
   still_out_notified BOOLEAN NOT NULL,
   conflict_notified BOOLEAN NOT NULL,
-  waiting_notified BOOLEAN NOT NULL
+  waiting_notified BOOLEAN NOT NULL,
+  -- The indexes on dog_id are partial, so the cascade needs household_id to avoid a table scan.
+  FOREIGN KEY (dog_id, household_id) REFERENCES dogs (id, household_id) ON DELETE CASCADE
 );
 CREATE UNIQUE INDEX outings_open_dog_id ON outings (dog_id) WHERE ended_at IS NULL;
 CREATE INDEX outings_open_auto_return_at ON outings (auto_return_at) WHERE ended_at IS NULL;

@@ -48,8 +48,7 @@ func (c *groupCommitter) runInBatch(body func(*gorm.DB) error) (*batch, error) {
 	c.waitingCount.Add(-1)
 
 	if c.openBatch == nil {
-		gormTx := c.gormDB.Begin()
-		c.openBatch = &batch{gormTx: gormTx, err: gormTx.Error, ended: make(chan struct{})}
+		c.openBatch = &batch{gormTx: c.gormDB.Begin(), ended: make(chan struct{})}
 	}
 	joined := c.openBatch
 	joined.size++
