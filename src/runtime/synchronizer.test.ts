@@ -153,6 +153,15 @@ describe('connection status', () => {
     expect(selectConnectionStatus(store.getState())).toBe('offline');
   });
 
+  test('is offline as soon as a poll and its retry have failed', async () => {
+    const { store, server } = await createTestRuntime();
+    server.setReachable(false);
+
+    await advanceClock(5_000);
+
+    expect(selectConnectionStatus(store.getState())).toBe('offline');
+  });
+
   test('is offline as soon as the device loses its network', async () => {
     const { store, setOffline } = await createTestRuntime();
 

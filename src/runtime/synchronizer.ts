@@ -1,7 +1,9 @@
+import { selectIsOnline } from '../redux/selectors/connection';
 import { selectIsSignedIn } from '../redux/selectors/session';
 import { syncFailed, syncSucceeded } from '../redux/slices/connectionSlice';
 import type { StoreAccess } from '../redux/store';
 import type { Api } from '../services/api';
+import { ApiError } from '../services/ApiError';
 
 const POLL_INTERVAL_MS = 5_000;
 
@@ -25,6 +27,20 @@ export function createSynchronizer(api: Api, store: StoreAccess): Synchronizer {
   let revalidation = Promise.resolve();
   let pollTimer: ReturnType<typeof setInterval> | undefined;
 
+  /** Retries a fast failure once, so that one dropped request does not report the app as offline. */
+  async function fetchSnapshot(cursor: string | undefined) {
+    const sentAt = Date.now();
+    try {
+      return await api.getSnapshot(cursor);
+    } catch (error) {
+      const isDropped = error instanceof ApiError && error.code === 'no_connection';
+      if (isDropped && selectIsOnline(store.getState()) && Date.now() - sentAt < POLL_INTERVAL_MS) {
+        return api.getSnapshot(cursor);
+      }
+      throw error;
+    }
+  }
+
   /** Returns false when the response was discarded. */
   async function syncOnce(): Promise<boolean> {
     const state = store.getState();
@@ -33,7 +49,7 @@ export function createSynchronizer(api: Api, store: StoreAccess): Synchronizer {
     }
     const { cursor } = state.snapshot;
     const invalidationCountAtSend = invalidationCount;
-    const action = await api.getSnapshot(cursor ?? undefined).then(
+    const action = await fetchSnapshot(cursor ?? undefined).then(
       snapshot => syncSucceeded({ snapshot, receivedAt: Date.now() }),
       () => syncFailed(),
     );

@@ -41,6 +41,15 @@ test('replaces "All clear" with the time of the last update when offline', async
   expect(screen.queryByText('All clear')).toBeNull();
 });
 
+test('keeps "All clear" when one poll fails', async () => {
+  const { server, advanceClock } = await renderCard();
+  server.setResponseOnce('GET /sync', { status: 503 });
+
+  await advanceClock(6_000);
+
+  expect(screen.getByText('All clear')).toBeOnTheScreen();
+});
+
 test('stops showing the expected return once it has passed', async () => {
   const { advanceClock } = await renderCard({
     dogStates: [createNeighborOutState({ expectedReturnAt: getInstant(1) })],
