@@ -46,7 +46,6 @@ export async function createTestRuntime(options: TestRuntimeOptions = {}) {
     const launchedRuntime = createRuntime(platform, server.transport);
     activeRuntimes.push(launchedRuntime);
     launchedRuntime.store.dispatch(foregroundChanged(isForeground));
-    await launchedRuntime.ready;
     await advanceClock();
     return launchedRuntime;
   }

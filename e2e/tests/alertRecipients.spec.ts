@@ -9,12 +9,14 @@ import type { DevServer } from '../support/devServer';
 import { expect } from '../support/fixtures';
 import { test as baseTest } from '../support/notifications';
 
-const test = baseTest.extend<{ registerDevice(account: Account): Promise<string | null> }>({
+const test = baseTest.extend<{ registerDevice(account: Account): Promise<string> }>({
   /** Returns the token that the app registered. */
   async registerDevice({ openRegisteredDevice }, provide) {
     await provide(async account => {
       const page = await openRegisteredDevice(account);
-      return page.evaluate(() => localStorage.getItem('1/storage/yardlight.deviceToken'));
+      return page.evaluate(
+        () => JSON.parse(localStorage.getItem('1/storage/yardlight.deviceToken')!).data,
+      );
     });
   },
 });

@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { InvitationSheet } from '../components/InvitationSheet/InvitationSheet';
-import { Screen } from '../components/Screen/Screen';
 import { useInvitationLinks } from '../hooks/useInvitationLinks';
 import { useAppSelector } from '../redux/hooks';
 import { selectOnboardingStep } from '../redux/selectors/onboarding';
@@ -19,6 +18,7 @@ import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { PlanEditorScreen } from '../screens/PlanEditor/PlanEditorScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { ReportsScreen } from '../screens/Reports/ReportsScreen';
+import { RestoringScreen } from '../screens/Restoring/RestoringScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { SignUpScreen } from '../screens/SignUp/SignUpScreen';
@@ -69,7 +69,7 @@ export function RootNavigator() {
   const stage = useAppSelector(selectSessionStage);
   const isOnboarding = useAppSelector(selectOnboardingStep) !== null;
   if (stage === 'restoring') {
-    return <Screen>{null}</Screen>;
+    return <RestoringScreen />;
   }
   const isInMainApp = stage === 'ready' && !isOnboarding;
   return (

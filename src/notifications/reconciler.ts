@@ -31,7 +31,7 @@ export function createNotificationReconciler(
 ): NotificationReconciler {
   const runSerially = createSerialExecutor();
   // The eventKey of each reminder handed to the system, which forgets one that the user dismissed.
-  const submittedKeys = createStoredKeyList(storage, 'yardlight.submittedReminderKeys');
+  const submittedKeys = createStoredKeyList(storage, 'submittedReminderKeys');
   let queuedRun: Promise<void> | null = null;
   let hasScheduledSinceLaunch = false;
 

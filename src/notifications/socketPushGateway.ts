@@ -1,11 +1,12 @@
 import type { PushChannel, PushGateway } from '../platform/notificationTypes';
+import { readRecord, removeRecord, writeRecord } from '../platform/storedRecords';
 import type { AppPlatform } from '../platform/types';
 import type { PushPayload } from '../types/api';
 import { generateId } from '../utils/id';
 import { createSerialExecutor } from '../utils/serialExecutor';
 import { createStoredKeyList } from './storedKeyList';
 
-const DEVICE_TOKEN_KEY = 'yardlight.deviceToken';
+const DEVICE_TOKEN_RECORD = 'deviceToken';
 const MAX_DELIVERY_ID_COUNT = 200;
 
 /** The gateway that needs no vendor: payloads arrive over the app's own WebSocket. */
@@ -15,7 +16,7 @@ export function createSocketPushGateway(
 ): PushGateway {
   const runSerially = createSerialExecutor();
   // The server repeats a payload whose acknowledgement was lost.
-  const handledDeliveryIds = createStoredKeyList(storage, 'yardlight.handledDeliveryIds');
+  const handledDeliveryIds = createStoredKeyList(storage, 'handledDeliveryIds');
 
   async function deliverPayload(
     payload: PushPayload,
@@ -34,15 +35,15 @@ export function createSocketPushGateway(
 
   return {
     async register() {
-      const storedToken = await storage.getItem(DEVICE_TOKEN_KEY);
-      if (storedToken) {
-        return storedToken;
+      const record = await readRecord<string>(storage, DEVICE_TOKEN_RECORD);
+      if (record) {
+        return record.data;
       }
       const token = generateId();
-      await storage.setItem(DEVICE_TOKEN_KEY, token);
+      await writeRecord(storage, DEVICE_TOKEN_RECORD, { data: token });
       return token;
     },
-    unregister: () => storage.removeItem(DEVICE_TOKEN_KEY),
+    unregister: () => removeRecord(storage, DEVICE_TOKEN_RECORD),
     onMessage: listener =>
       channel.onPush(payload => {
         runSerially(() => deliverPayload(payload, listener)).catch(crashReporter.reportError);

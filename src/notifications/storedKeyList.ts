@@ -1,20 +1,21 @@
+import { readRecord, writeRecord } from '../platform/storedRecords';
 import type { KeyValueStorage } from '../platform/types';
 
-/** A list of keys that survives a restart. A key contains no line break. */
-export function createStoredKeyList(storage: KeyValueStorage, storageKey: string) {
-  let cachedText: string | undefined;
+/** A list of keys that survives a restart. */
+export function createStoredKeyList(storage: KeyValueStorage, recordName: string) {
+  let cachedKeys: string[] | undefined;
 
   return {
     async readKeys(): Promise<string[]> {
       // The list only prevents repeated alerts, so an unreadable one must not block an alert.
-      cachedText ??= (await storage.getItem(storageKey).catch(() => null)) ?? '';
-      return cachedText === '' ? [] : cachedText.split('\n');
+      cachedKeys ??=
+        (await readRecord<string[]>(storage, recordName).catch(() => null))?.data ?? [];
+      return cachedKeys;
     },
     async writeKeys(keys: string[]): Promise<void> {
-      const text = keys.join('\n');
-      if (text !== cachedText) {
-        cachedText = text;
-        await storage.setItem(storageKey, text);
+      if (JSON.stringify(keys) !== JSON.stringify(cachedKeys)) {
+        cachedKeys = keys;
+        await writeRecord(storage, recordName, { data: keys });
       }
     },
   };

@@ -50,6 +50,7 @@ export function createRuntime(platform: AppPlatform, transport: Transport = {}):
     socket.disconnect();
     synchronizer.dispose();
     queueSender.dispose();
+    persistence.dispose();
   }
 
   return { platform, store, api, socket, ready, dispose };

@@ -1,3 +1,4 @@
+import { createNotificationRuntime } from '../../test/createNotificationRuntime';
 import { advanceClock, createTestRuntime } from '../../test/createTestRuntime';
 import { createMemoryStorage, createMemoryTokenStore } from '../../test/fakes/fakePlatform';
 import {
@@ -8,6 +9,7 @@ import {
 } from '../../test/fixtures/records';
 import { createSnapshot } from '../../test/fixtures/snapshot';
 import storageVersion1 from '../../test/fixtures/storageVersion1.json';
+import { readRecord } from '../platform/storedRecords';
 import { selectConnectionStatus, selectLastSyncedAt } from '../redux/selectors/connection';
 import { selectNearbyDogs, selectOwnDogState } from '../redux/selectors/dogStates';
 import { selectDogs } from '../redux/selectors/household';
@@ -19,7 +21,9 @@ import {
 import { selectPlans } from '../redux/selectors/plans';
 import { selectAppearance } from '../redux/selectors/preferences';
 import { selectQueueEntries } from '../redux/selectors/queue';
+import { selectIsSignedIn } from '../redux/selectors/session';
 import { letDogsOut } from '../redux/thunks/stateChanges';
+import { MINUTE_MS, SECOND_MS } from '../utils/duration';
 
 async function createRuntimeWithQueue() {
   const fixture = await createTestRuntime();
@@ -48,6 +52,15 @@ describe('writes', () => {
     await advanceClock(60_000);
 
     expect(getWrittenKeys(setItem)).toEqual(['yardlight.lastSyncedAt']);
+  });
+
+  test('every stored value has the format version', async () => {
+    const { platform, sendPush } = await createNotificationRuntime();
+
+    await sendPush();
+
+    const versions = [...platform.storage.items.values()].map(text => JSON.parse(text).version);
+    expect(new Set(versions)).toEqual(new Set([1]));
   });
 
   test('a sync writes only the section that changed', async () => {
@@ -86,20 +99,61 @@ describe('unreadable records', () => {
     expect(selectQueueEntries(state)).toHaveLength(1);
   });
 
-  test('does not overwrite the queue after a temporary read failure', async () => {
-    const { platform, restartRuntime } = await createRuntimeWithQueue();
-    const getItem = jest.spyOn(platform.storage, 'getItem').mockRejectedValue(new Error('EIO'));
-    await restartRuntime();
-    getItem.mockRestore();
+  test('refetches a cache that storage cannot read', async () => {
+    const { platform, restartRuntime } = await createTestRuntime();
+    const { getItem } = platform.storage;
+    platform.storage.getItem = key =>
+      key === 'yardlight.profiles' ? Promise.reject(new Error('Row too big')) : getItem(key);
 
     const { store } = await restartRuntime();
 
+    expect(selectDogs(store.getState())).toHaveLength(2);
+  });
+});
+
+describe('storage that is unreadable for a minute after the launch', () => {
+  async function restartWithUnreadableStorage({ platform, restartRuntime }) {
+    const getItem = jest.spyOn(platform.storage, 'getItem').mockRejectedValue(new Error('EIO'));
+    const { store } = await restartRuntime();
+    await advanceClock(MINUTE_MS);
+    getItem.mockRestore();
+    await advanceClock(SECOND_MS);
+    return store;
+  }
+
+  test('keeps the session and its token', async () => {
+    const fixture = await createTestRuntime();
+
+    const store = await restartWithUnreadableStorage(fixture);
+
+    expect(selectIsSignedIn(store.getState())).toBe(true);
+    expect(fixture.server.getRequests('POST /auth/logout')).toEqual([]);
+  });
+
+  test('keeps the queue', async () => {
+    const store = await restartWithUnreadableStorage(await createRuntimeWithQueue());
+
     expect(selectQueueEntries(store.getState())).toHaveLength(1);
+  });
+
+  test('keeps the cache', async () => {
+    const store = await restartWithUnreadableStorage(await createTestRuntime({ isOffline: true }));
+
+    expect(selectDogs(store.getState())).toHaveLength(2);
+  });
+
+  test('cancels no reminder', async () => {
+    const fixture = await createNotificationRuntime({ dogStates: [createOwnOutState()] });
+    const cancelScheduled = jest.spyOn(fixture.notifications, 'cancelScheduled');
+
+    await restartWithUnreadableStorage(fixture);
+
+    expect(cancelScheduled).not.toHaveBeenCalled();
   });
 });
 
 // storageVersion1.json is what installed apps hold. If these tests fail, migrate the stored
-// records in persistence.ts; do not edit the file.
+// records in readRecord; do not edit the file.
 describe('format version 1', () => {
   function openVersion1(responses = {}) {
     const items = Object.entries(storageVersion1).map(([key, record]) => [
@@ -130,6 +184,17 @@ describe('format version 1', () => {
     expect(selectAppearance(state)).toBe('dark');
     expect(selectMessageDraft(state, 'alder-street')).toBe('Good morning');
     expect(selectTotalUnreadCount(state)).toBe(0);
+  });
+
+  test.each([
+    ['deviceToken', 'device-token-1'],
+    ['handledDeliveryIds', ['delivery-1']],
+    ['hasRequestedNotifications', true],
+    ['installMarker', true],
+  ])('reads the device record %s', async (name, expectedData) => {
+    const { platform } = await openVersion1();
+
+    expect(await readRecord(platform.storage, name)).toMatchObject({ data: expectedData });
   });
 
   test('sends every kind of queue entry', async () => {

@@ -1,19 +1,13 @@
+import { readRecord, writeRecord, type StoredRecord } from '../platform/storedRecords';
 import type { AppPlatform } from '../platform/types';
 import type { RootState } from '../redux/rootReducer';
 import type { StoreAccess } from '../redux/store';
 import type { StoredState } from '../redux/storedState';
 import { createSerialExecutor } from '../utils/serialExecutor';
 
-const FORMAT_VERSION = 1;
+const READ_RETRY_INTERVAL_MS = 1_000;
 
 type RecordName = keyof StoredState;
-
-interface StoredRecord {
-  version: number;
-  /** The owner. Records are written one by one, so a crash can leave an earlier user's behind. */
-  userId: string | null;
-  data: unknown;
-}
 
 const RECORD_SELECTORS: { [Name in RecordName]: (state: RootState) => StoredState[Name] } = {
   session: state => state.session,
@@ -29,16 +23,16 @@ const RECORD_SELECTORS: { [Name in RecordName]: (state: RootState) => StoredStat
 };
 
 const RECORD_NAMES = Object.keys(RECORD_SELECTORS) as RecordName[];
+/** The next sync replaces these. Every other record exists only on the device. */
+const CACHE_NAMES: RecordName[] = ['profiles', 'dogStatus', 'plans', 'messages'];
+const REQUIRED_NAMES = RECORD_NAMES.filter(name => !CACHE_NAMES.includes(name));
 
 export interface Persistence {
-  /** Never rejects: a record that cannot be read is left out. */
+  /** Waits until storage is readable, and leaves out a corrupt record. Never rejects. */
   readState(): Promise<Partial<StoredState>>;
   /** Writes the records that have changed. A failed write is reported, and retried next time. */
   flush(): Promise<void>;
-}
-
-function getStorageKey(name: RecordName): string {
-  return `yardlight.${name}`;
+  dispose(): void;
 }
 
 export function createPersistence(
@@ -47,35 +41,39 @@ export function createPersistence(
 ): Persistence {
   const runSerially = createSerialExecutor();
   const storedRecords = new Map<RecordName, StoredRecord>();
-  const unreadableNames = new Set<RecordName>();
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function readRecord(name: RecordName) {
-    try {
-      const text = await storage.getItem(getStorageKey(name));
-      const record: StoredRecord | null = text === null ? null : JSON.parse(text);
-      if (record?.version === FORMAT_VERSION) {
-        storedRecords.set(name, record);
-      }
-    } catch {
-      unreadableNames.add(name);
-      // The original error is left out: a JSON syntax error quotes the stored text.
-      crashReporter.reportError(new Error(`Stored record ${name} is unreadable`));
+  async function loadRecord(name: RecordName) {
+    const record = await readRecord(storage, name);
+    if (record) {
+      storedRecords.set(name, record);
     }
   }
 
-  async function writeRecord(name: RecordName, state: RootState) {
-    const { userId } = state.session;
-    const record = { version: FORMAT_VERSION, userId, data: RECORD_SELECTORS[name](state) };
-    // A read failure can be temporary, so the default value does not overwrite the record.
-    if (unreadableNames.delete(name)) {
-      storedRecords.set(name, record);
+  /** Starting without these records would end the session and overwrite the queue. */
+  async function loadRequiredRecords(isRetry = false) {
+    try {
+      await Promise.all(REQUIRED_NAMES.map(loadRecord));
+    } catch (error) {
+      if (!isRetry) {
+        crashReporter.reportError(error);
+      }
+      await new Promise<void>(resolve => {
+        retryTimer = setTimeout(resolve, READ_RETRY_INTERVAL_MS);
+      });
+      await loadRequiredRecords(true);
     }
+  }
+
+  async function saveRecord(name: RecordName, state: RootState) {
+    const { userId } = state.session;
+    const record = { userId, data: RECORD_SELECTORS[name](state) };
     const storedRecord = storedRecords.get(name);
     if (storedRecord?.userId === userId && storedRecord.data === record.data) {
       return;
     }
     try {
-      await storage.setItem(getStorageKey(name), JSON.stringify(record));
+      await writeRecord(storage, name, record);
       storedRecords.set(name, record);
     } catch (error) {
       crashReporter.reportError(error);
@@ -84,10 +82,12 @@ export function createPersistence(
 
   return {
     async readState() {
-      await Promise.all(RECORD_NAMES.map(readRecord));
-      // Every record names its owner, so an unreadable session record does not orphan the queue.
+      await loadRequiredRecords();
+      await Promise.all(CACHE_NAMES.map(name => loadRecord(name).catch(crashReporter.reportError)));
+      // Every record names its owner, so a corrupt session record does not orphan the queue.
       const ownerRecord = storedRecords.get('session') ?? storedRecords.get('stateChangeQueue');
       const userId = ownerRecord?.userId ?? null;
+      // Records are written one by one, so a crash can leave an earlier user's behind.
       const entries = Array.from(storedRecords)
         .filter(([, record]) => record.userId === userId)
         .map(([name, record]) => [name, record.data]);
@@ -102,8 +102,9 @@ export function createPersistence(
       runSerially(async () => {
         const state = store.getState();
         if (state.session.status !== 'restoring') {
-          await Promise.all(RECORD_NAMES.map(name => writeRecord(name, state)));
+          await Promise.all(RECORD_NAMES.map(name => saveRecord(name, state)));
         }
       }),
+    dispose: () => clearTimeout(retryTimer),
   };
 }

@@ -1,17 +1,18 @@
 import * as Keychain from 'react-native-keychain';
+import { readRecord, writeRecord } from '../storedRecords';
 import type { TokenStore } from '../types';
 import { storage } from './storage';
 
 const SERVICE = { service: 'app.yardlight.session' };
 /** iOS keeps keychain entries after an uninstall, but deletes this storage key. */
-const INSTALL_MARKER_KEY = 'tokenStore.installMarker';
+const INSTALL_MARKER_RECORD = 'installMarker';
 
 async function clearToken(): Promise<void> {
   await Keychain.resetGenericPassword(SERVICE);
 }
 
 async function getToken(): Promise<string | null> {
-  if ((await storage.getItem(INSTALL_MARKER_KEY)) === null) {
+  if ((await readRecord(storage, INSTALL_MARKER_RECORD)) === null) {
     await clearToken();
     return null;
   }
@@ -21,7 +22,7 @@ async function getToken(): Promise<string | null> {
 
 async function setToken(token: string): Promise<void> {
   // The marker comes first, so that a concurrent getToken cannot clear the new token.
-  await storage.setItem(INSTALL_MARKER_KEY, 'true');
+  await writeRecord(storage, INSTALL_MARKER_RECORD, { data: true });
   const result = await Keychain.setGenericPassword('session', token, {
     ...SERVICE,
     // Notification buttons read the token while the screen is locked.

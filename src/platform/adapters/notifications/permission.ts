@@ -1,9 +1,10 @@
 import notifee, { AuthorizationStatus, type NotificationSettings } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { NotificationPermission } from '../../notificationTypes';
+import { readRecord, writeRecord } from '../../storedRecords';
 import { storage } from '../storage';
 
-const PROMPT_MARKER_KEY = 'yardlight.hasRequestedNotifications';
+const PROMPT_MARKER_RECORD = 'hasRequestedNotifications';
 const FIRST_API_LEVEL_WITH_PROMPT = 33;
 
 function convertSettings({ authorizationStatus }: NotificationSettings): NotificationPermission {
@@ -18,7 +19,11 @@ export async function getPermission(): Promise<NotificationPermission> {
   const hasAndroidPrompt =
     Platform.OS === 'android' && Platform.Version >= FIRST_API_LEVEL_WITH_PROMPT;
   // Android also reports DENIED before its first prompt.
-  if (permission === 'denied' && hasAndroidPrompt && !(await storage.getItem(PROMPT_MARKER_KEY))) {
+  if (
+    permission === 'denied' &&
+    hasAndroidPrompt &&
+    !(await readRecord(storage, PROMPT_MARKER_RECORD))
+  ) {
     return 'undetermined';
   }
   return permission;
@@ -26,6 +31,6 @@ export async function getPermission(): Promise<NotificationPermission> {
 
 export async function requestPermission(): Promise<NotificationPermission> {
   const settings = await notifee.requestPermission();
-  await storage.setItem(PROMPT_MARKER_KEY, 'true');
+  await writeRecord(storage, PROMPT_MARKER_RECORD, { data: true });
   return convertSettings(settings);
 }
