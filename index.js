@@ -1,13 +1,11 @@
 import { AppRegistry } from 'react-native';
 import { name as componentName } from './app.json';
 import { App } from './src/App';
-import { resumeForegroundService } from './src/notifications/resumeForegroundService';
 import { createNativePlatform } from './src/platform/createNativePlatform';
 import { createRuntime } from './src/runtime/createRuntime';
 
 // Created outside React: a notification button starts the process without mounting a component.
 const runtime = createRuntime(createNativePlatform());
-resumeForegroundService(runtime).catch(runtime.platform.crashReporter.reportError);
 
 function Root() {
   return <App runtime={runtime} />;

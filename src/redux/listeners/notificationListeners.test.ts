@@ -17,11 +17,46 @@ test.each([
   expect(notifications.isServiceRunning()).toBe(expectedIsRunning);
 });
 
-test('a background launch does not start the foreground service', async () => {
-  const { notifications, restartRuntime } = await createNotificationRuntime();
+describe('a background launch', () => {
+  async function restartInBackground({ notifications, restartRuntime }) {
+    await notifications.stopForegroundService();
+    await restartRuntime({ isForeground: false });
+  }
+
+  test('starts the service for a signed-in user who allows notifications', async () => {
+    const fixture = await createNotificationRuntime();
+
+    await restartInBackground(fixture);
+
+    expect(fixture.notifications.isServiceRunning()).toBe(true);
+  });
+
+  test('does not start the service after a sign-out', async () => {
+    const fixture = await createNotificationRuntime();
+    fixture.store.dispatch(signedOut());
+
+    await restartInBackground(fixture);
+
+    expect(fixture.notifications.isServiceRunning()).toBe(false);
+  });
+
+  test('does not start the service after the permission was withdrawn', async () => {
+    const fixture = await createNotificationRuntime();
+    fixture.notifications.setPermission('denied');
+
+    await restartInBackground(fixture);
+
+    expect(fixture.notifications.isServiceRunning()).toBe(false);
+  });
+});
+
+test('a return to the foreground starts a service that is not running', async () => {
+  const { store, notifications } = await createNotificationRuntime();
+  store.dispatch(foregroundChanged(false));
   await notifications.stopForegroundService();
 
-  await restartRuntime({ isForeground: false });
+  store.dispatch(foregroundChanged(true));
+  await advanceClock();
 
-  expect(notifications.isServiceRunning()).toBe(false);
+  expect(notifications.isServiceRunning()).toBe(true);
 });

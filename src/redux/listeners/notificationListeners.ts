@@ -51,9 +51,11 @@ export function addNotificationListeners(startListening: StartListening) {
     effect: (_action, { extra }) => extra.notificationReconciler.reconcile(),
   });
 
-  // Android 12 and later refuse to start the service from the background.
+  // The first condition covers a process without an activity, as after a reboot. Android 12 and
+  // later can refuse that start, so each return to the foreground repeats it.
   startListening({
     predicate: matchTransitionTo(
+      selectNeedsForegroundService,
       state => selectNeedsForegroundService(state) && selectIsForeground(state),
     ),
     effect: (_action, { extra }) => extra.platform.notifications.startForegroundService(),
