@@ -35,3 +35,25 @@ textarea {
 [role='dialog'] [aria-label='Close'] {
   outline: none;
 }
+
+/* react-native-web draws a Switch as a track, a thumb and an input. These rules give it a phone's shape. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > :nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px !important;
+    background-color: white !important;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    margin-left: -29px !important;
+  }
+}

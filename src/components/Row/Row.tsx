@@ -3,10 +3,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/layout';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { Icon } from '../Icon/Icon';
 import { IconTile } from '../IconTile/IconTile';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
+
+/** Below this window width, at the default text size, the value moves under the title. */
+const MIN_TRAILING_VALUE_WIDTH = 280;
 
 export interface RowProps {
   title: string;
@@ -37,6 +41,12 @@ export function Row({
   isDestructive = false,
   accessibilityLabel,
 }: RowProps) {
+  const isNarrow = useIsNarrow(MIN_TRAILING_VALUE_WIDTH);
+  const valueText = value ? (
+    <Text variant="detail" color="textMuted" style={!isNarrow && styles.trailingValue}>
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {icon ? <IconTile icon={icon} color={isDestructive ? 'error' : 'primary'} /> : leading}
@@ -52,12 +62,9 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
+        {isNarrow && valueText}
       </View>
-      {value ? (
-        <Text variant="detail" color="textMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!isNarrow && valueText}
       {trailing}
       {hasChevron && (
         <View style={styles.chevron}>
@@ -81,6 +88,6 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   title: { flexShrink: 1 },
-  value: { maxWidth: '45%' },
+  trailingValue: { maxWidth: '45%', textAlign: 'right' },
   chevron: { marginLeft: -6 },
 });

@@ -1,9 +1,10 @@
 import Zap from 'lucide-react-native/icons/zap';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '../../../components/Badge/Badge';
 import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { Row } from '../../../components/Row/Row';
 import { useFormatTime } from '../../../hooks/useFormatTime';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectDog, selectMembers } from '../../../redux/selectors/household';
 import { selectHouseholdTimeZone } from '../../../redux/selectors/planDetails';
@@ -15,7 +16,7 @@ import { convertInstantToWallClock } from '../../../utils/timeZone';
 const MIN_TRAILING_BADGE_WIDTH = 360;
 
 export function OutingRow({ outing }: { outing: Outing }) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow(MIN_TRAILING_BADGE_WIDTH);
   const { formatWallClockTime } = useFormatTime();
   const timeZone = useAppSelector(selectHouseholdTimeZone);
   const dog = useAppSelector(state => selectDog(state, outing.dogId));
@@ -30,7 +31,6 @@ export function OutingRow({ outing }: { outing: Outing }) {
     ? `${startTime}–${formatTime(outing.endedAt)}`
     : `Since ${startTime}`;
   const detail = outing.endReason === 'auto' ? 'auto-return' : member?.displayName;
-  const isWindowWide = width / fontScale >= MIN_TRAILING_BADGE_WIDTH;
   const badge = <OutcomeBadge outing={outing} />;
   return (
     <View accessible>
@@ -38,8 +38,8 @@ export function OutingRow({ outing }: { outing: Outing }) {
         leading={<DogAvatar dog={dog} size={44} />}
         title={`${dog.name} · ${formatOutingDuration(outing)}`}
         subtitle={detail ? `${timeRange} · ${detail}` : timeRange}
-        badge={!isWindowWide && badge}
-        trailing={isWindowWide && badge}
+        badge={isNarrow && badge}
+        trailing={!isNarrow && badge}
       />
     </View>
   );

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { useFormatTime } from '../../../hooks/useFormatTime';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useNow } from '../../../hooks/useNow';
 import { useTheme } from '../../../hooks/useTheme';
 import type { Dog, DogState } from '../../../types/api';
 import { MINUTE_MS, SECOND_MS } from '../../../utils/duration';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 
 const STROKE_WIDTH = 5;
 const AVATAR_INSET = 8;

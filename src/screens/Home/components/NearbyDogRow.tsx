@@ -4,12 +4,12 @@ import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { ElapsedTime } from '../../../components/ElapsedTime/ElapsedTime';
 import { Row } from '../../../components/Row/Row';
 import { Text } from '../../../components/Text/Text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectIsOffline, selectLastSyncedAt } from '../../../redux/selectors/connection';
 import type { Conflict } from '../../../types/api';
 import { DISTANCE_BAND_LABELS } from '../../../utils/distanceBand';
 import { formatDuration } from '../../../utils/duration';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 
 /** After a longer household name, a line break would split the distance band. */
 const MAX_INLINE_NAME_LENGTH = 16;

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { Icon } from '../../../components/Icon/Icon';
 import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
@@ -8,13 +8,13 @@ import { Text } from '../../../components/Text/Text';
 import { Touchable } from '../../../components/Touchable/Touchable';
 import type { ThemeColors } from '../../../constants/colors';
 import { RADIUS } from '../../../constants/layout';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useStyles } from '../../../hooks/useTheme';
 import type { Dog } from '../../../types/api';
 import type { PlanFormValues } from '../planForm';
 
-/** Past either limit, full-size options would push the time off the screen. */
+/** With more dogs, full-size options would push the time off the screen. */
 const MAX_FULL_SIZE_DOG_COUNT = 4;
-const MIN_FULL_SIZE_WINDOW_WIDTH = 375;
 const COMPACT_AVATAR_SIZE = 28;
 
 interface DogChooserProps {
@@ -26,8 +26,7 @@ interface DogChooserProps {
 export function DogChooser({ control, dogs, allowsMultiple }: DogChooserProps) {
   const styles = useStyles(createStyles);
   const { value: dogIds, onChange } = useController({ control, name: 'dogIds' }).field;
-  const { width } = useWindowDimensions();
-  const isCompact = dogs.length > MAX_FULL_SIZE_DOG_COUNT || width < MIN_FULL_SIZE_WINDOW_WIDTH;
+  const isCompact = useIsNarrow() || dogs.length > MAX_FULL_SIZE_DOG_COUNT;
 
   function toggleDog(dogId: string) {
     onChange(dogIds.includes(dogId) ? dogIds.filter(id => id !== dogId) : [...dogIds, dogId]);

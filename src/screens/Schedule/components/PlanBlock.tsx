@@ -4,6 +4,7 @@ import { Icon } from '../../../components/Icon/Icon';
 import { Text } from '../../../components/Text/Text';
 import { Touchable } from '../../../components/Touchable/Touchable';
 import type { ColorName } from '../../../constants/colors';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useTheme } from '../../../hooks/useTheme';
 import { listPlannedDogs, summarizeDogNames } from '../../../utils/planText';
 import {
@@ -19,8 +20,6 @@ import { BlockAvatars } from './BlockAvatars';
 
 type BlockColors = Record<'fill' | 'border' | 'content', ColorName>;
 
-/** Below this window width at 100% text, an avatar leaves no room for the times. */
-const MIN_AVATAR_WINDOW_WIDTH = 375;
 /** The height of the name, the other dogs and the times at 100% text. */
 const THREE_LINE_HEIGHT = 46;
 const OWN_COLORS: BlockColors = { fill: 'primary', border: 'primary', content: 'onPrimary' };
@@ -44,7 +43,8 @@ interface PlanBlockProps {
 /** Names the dog with the highest conflict level, and counts the others. */
 export function PlanBlock({ block, day, onPress }: PlanBlockProps) {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const hasRoomForAvatars = !useIsNarrow();
   const { formatShortTime, formatInterval } = useTimelineFormat();
   const [entry] = block.entries;
   const plans = block.entries.map(({ plan }) => plan);
@@ -74,7 +74,7 @@ export function PlanBlock({ block, day, onPress }: PlanBlockProps) {
         interval.endMs > block.endMs && styles.clippedEnd,
       ]}
     >
-      {width / fontScale >= MIN_AVATAR_WINDOW_WIDTH && <BlockAvatars dogs={dogs} />}
+      {hasRoomForAvatars && <BlockAvatars dogs={dogs} />}
       <View style={styles.text}>
         <View style={styles.nameRow}>
           <Text {...lineProps} variant="badge" style={styles.name}>
