@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { advanceClock } from './createTestRuntime';
 
 /** Presses the last match, which is the topmost, and waits for the requests that it starts. */
@@ -12,5 +13,10 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
 
 export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
+  await act(() => advanceClock());
+}
+
+export async function pullToRefresh(): Promise<void> {
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
   await act(() => advanceClock());
 }

@@ -2,8 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
-  /** letOutDogIds starts a let-out, which opens the conflict sheet when there is a conflict. */
-  Home: { letOutDogIds?: string[] } | undefined;
+  Home: undefined;
   Schedule: undefined;
   Circle: undefined;
   Household: undefined;

@@ -1,4 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { DISTANCE_BAND_LABELS } from '../../utils/distanceBand';
 import { Row } from '../Row/Row';
 
 export function PinPrivacyRow() {
@@ -6,7 +7,7 @@ export function PinPrivacyRow() {
     <Row
       icon={ShieldCheck}
       title="Your pin stays private"
-      subtitle="Neighbors only ever see a rough distance, such as 100–300 m."
+      subtitle={`Neighbors only ever see a rough distance, such as ${DISTANCE_BAND_LABELS['100to300']}.`}
     />
   );
 }

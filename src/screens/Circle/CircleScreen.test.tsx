@@ -8,6 +8,7 @@ import {
 } from '../../../test/fixtures/records';
 import { createSnapshot } from '../../../test/fixtures/snapshot';
 import { renderScreen } from '../../../test/renderScreen';
+import { pullToRefresh } from '../../../test/userActions';
 import { MINUTE_MS } from '../../utils/duration';
 import { CircleScreen } from './CircleScreen';
 
@@ -132,6 +133,15 @@ describe('management', () => {
 
     await advanceClock(MINUTE_MS);
     await advanceClock();
+
+    expect(screen.getByText('1 reported message')).toBeOnTheScreen();
+  });
+
+  test('shows a new report after pull to refresh', async () => {
+    const { server } = await renderCircle();
+    server.setResponse(LIST_REPORTS, ONE_REPORT);
+
+    await pullToRefresh();
 
     expect(screen.getByText('1 reported message')).toBeOnTheScreen();
   });

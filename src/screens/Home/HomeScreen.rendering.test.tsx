@@ -73,7 +73,7 @@ test('a dog without a conflict renders only its row and the count', async () => 
   await publishSnapshot(createLargeSnapshot('dog000'));
 
   expect(mockRenderedTexts).toEqual(
-    new Set(['Dog000', 'Dog000 House · 100–300 m', '<OutingDuration>', 'Show more (96)']),
+    new Set(['Dog000', 'Dog000 House · 100–300\u00a0m', '<OutingDuration>', 'Show more (96)']),
   );
 });
 
@@ -88,7 +88,7 @@ test('a conflicting dog also re-renders the status card, and no dog card', async
       'Bringing Biscuit in would help keep things calm.',
       'Dog249',
       'May bark',
-      'Dog249 House · 100–300 m',
+      'Dog249 House · 100–300\u00a0m',
       '<OutingDuration>',
       'Show more (96)',
     ]),

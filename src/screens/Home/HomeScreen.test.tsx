@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createNeighborOutState } from '../../../test/fixtures/records';
 import { createSnapshot } from '../../../test/fixtures/snapshot';
 import { renderScreen } from '../../../test/renderScreen';
+import { pullToRefresh } from '../../../test/userActions';
 import { HomeScreen } from './HomeScreen';
 
 const rexOutSnapshot = createSnapshot({ dogStates: [createNeighborOutState()] });
@@ -36,7 +36,7 @@ test('syncs on pull to refresh', async () => {
   const { server } = await renderScreen(HomeScreen);
   server.setSnapshot(rexOutSnapshot);
 
-  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await pullToRefresh();
 
   expect(screen.getByText('Rex is out')).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTriggerCandidates } from '../../redux/selectors/circleMembers';
 import { selectActiveDogs } from '../../redux/selectors/household';
+import { RANGE_LABEL } from '../../utils/distanceBand';
 import { CandidateList } from './components/CandidateList';
 
 const TITLE = 'Trigger dogs';
@@ -24,7 +25,7 @@ export function TriggerSetupScreen({ navigation, route }: RootScreenProps<'Trigg
       <Screen header={<StackHeader title={TITLE} />}>
         <EmptyState
           title="No dogs to mark yet"
-          message="Once you and a neighbor within 500&nbsp;m both have a dog here, mark who reacts to whom in Circle."
+          message={`Once you and a neighbor within ${RANGE_LABEL} both have a dog here, mark who reacts to whom in Circle.`}
           action={{ label: 'Done', onPress: navigation.goBack }}
         />
       </Screen>

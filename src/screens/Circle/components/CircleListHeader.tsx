@@ -4,15 +4,15 @@ import Zap from 'lucide-react-native/icons/zap';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner/Banner';
 import { EmptyState } from '../../../components/EmptyState/EmptyState';
-import { InviteCard } from '../../../components/InviteCard/InviteCard';
 import { Footnote } from '../../../components/Footnote/Footnote';
+import { InviteCard } from '../../../components/InviteCard/InviteCard';
 import { OfflineBanner } from '../../../components/OfflineBanner/OfflineBanner';
 import { useStyles } from '../../../hooks/useTheme';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectIsOrganizer } from '../../../redux/selectors/circleMembers';
 import { selectIsAdmin } from '../../../redux/selectors/household';
 import type { Circle, Neighbor } from '../../../types/api';
-import { isInRange } from '../../../utils/distanceBand';
+import { isInRange, RANGE_LABEL } from '../../../utils/distanceBand';
 import { createStyles } from '../CircleScreen.styles';
 import { ReportsBanner } from './ReportsBanner';
 
@@ -21,9 +21,10 @@ const MAX_HOUSEHOLD_COUNT = 50;
 interface CircleListHeaderProps {
   circle: Circle;
   neighbors: Neighbor[];
+  refreshCount: number;
 }
 
-export function CircleListHeader({ circle, neighbors }: CircleListHeaderProps) {
+export function CircleListHeader({ circle, neighbors, refreshCount }: CircleListHeaderProps) {
   const styles = useStyles(createStyles);
   const isOrganizer = useAppSelector(state => selectIsOrganizer(state, circle));
   return (
@@ -34,7 +35,7 @@ export function CircleListHeader({ circle, neighbors }: CircleListHeaderProps) {
       ) : (
         <Footnote>This circle is full, so nobody new can join.</Footnote>
       )}
-      {isOrganizer && <ReportsBanner circleId={circle.id} />}
+      {isOrganizer && <ReportsBanner circleId={circle.id} refreshCount={refreshCount} />}
       <NeighborsHint neighbors={neighbors} />
     </View>
   );
@@ -63,7 +64,7 @@ function NeighborsHint({ neighbors }: { neighbors: Neighbor[] }) {
     <Banner
       tone="warning"
       icon={MapPin}
-      message={`Everyone here is over 500\u00a0m away. ${advice}`}
+      message={`Everyone here is over ${RANGE_LABEL} away. ${advice}`}
       action={isAdmin ? action : undefined}
     />
   );

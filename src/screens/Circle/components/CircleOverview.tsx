@@ -28,6 +28,7 @@ export function CircleOverview({ circle }: { circle: Circle }) {
   const [isCircleSheetOpen, setIsCircleSheetOpen] = useState(false);
   const [selectedNeighborId, setSelectedNeighborId] = useState<string>();
   const [selectedDogId, setSelectedDogId] = useState<string>();
+  const [refreshCount, setRefreshCount] = useState(0);
   const selectedNeighbor = neighbors.find(({ id }) => id === selectedNeighborId);
   const selectedDog = selectedDogId ? dogsById[selectedDogId] : undefined;
   const openCircleSheet = () => setIsCircleSheetOpen(true);
@@ -50,8 +51,12 @@ export function CircleOverview({ circle }: { circle: Circle }) {
         initialNumToRender={5}
         windowSize={7}
         contentContainerStyle={contentStyle}
-        refreshControl={<SyncRefreshControl />}
-        ListHeaderComponent={<CircleListHeader circle={circle} neighbors={neighbors} />}
+        refreshControl={
+          <SyncRefreshControl onReload={async () => setRefreshCount(refreshCount + 1)} />
+        }
+        ListHeaderComponent={
+          <CircleListHeader circle={circle} neighbors={neighbors} refreshCount={refreshCount} />
+        }
         renderItem={({ item }) => (
           <NeighborCard
             neighbor={item}

@@ -7,7 +7,13 @@ import { useAppSelector } from '../../../redux/hooks';
 import { selectLastSyncedAt } from '../../../redux/selectors/connection';
 import { formatCount } from '../../../utils/text';
 
-export function ReportsBanner({ circleId }: { circleId: string }) {
+interface ReportsBannerProps {
+  circleId: string;
+  /** Counts the pulls to refresh. A change reloads the reports. */
+  refreshCount: number;
+}
+
+export function ReportsBanner({ circleId, refreshCount }: ReportsBannerProps) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const lastSyncedAt = useAppSelector(selectLastSyncedAt);
@@ -18,7 +24,7 @@ export function ReportsBanner({ circleId }: { circleId: string }) {
     if (isFocused) {
       reload();
     }
-  }, [isFocused, lastSyncedAt, reload]);
+  }, [isFocused, lastSyncedAt, refreshCount, reload]);
 
   if (items.length === 0) {
     return null;

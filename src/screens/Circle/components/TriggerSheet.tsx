@@ -11,7 +11,7 @@ import { TriggerPrivacyNote } from '../../../components/TriggerLink/TriggerPriva
 import { useAppSelector } from '../../../redux/hooks';
 import type { NeighborDogDetails } from '../../../redux/selectors/circles';
 import { selectActiveDogs } from '../../../redux/selectors/household';
-import { DISTANCE_BAND_LABELS, isInRange } from '../../../utils/distanceBand';
+import { DISTANCE_BAND_LABELS, isInRange, RANGE_LABEL } from '../../../utils/distanceBand';
 
 const TITLE = 'My dog reacts to this dog';
 
@@ -50,7 +50,7 @@ export function TriggerSheet({ dog, onClose }: TriggerSheetProps) {
       <Text color="textMuted">
         {isInRange(dog.distanceBand)
           ? `Choose who reacts, and we’ll warn you when ${dog.name} is out.`
-          : `Warnings reach 500\u00a0m, so you won’t get any about ${dog.name}.`}
+          : `Warnings reach ${RANGE_LABEL}, so you won’t get any about ${dog.name}.`}
       </Text>
       <ListCard isInset>
         {ownDogs.map(ownDog => (

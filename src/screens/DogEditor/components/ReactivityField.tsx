@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text/Text';
 import { createFieldStyles } from '../../../components/TextField/TextField.styles';
 import { REACTIVITY_LEVELS } from '../../../constants/reactivity';
 import { useStyles } from '../../../hooks/useTheme';
+import { RANGE_LABEL } from '../../../utils/distanceBand';
 import type { DogFormValues } from '../../../utils/dogForm';
 
 const OPTIONS = (['low', 'medium', 'high'] as const).map(value => {
@@ -35,8 +36,8 @@ export function ReactivityField({ control }: { control: Control<DogFormValues> }
       </Select>
       <Footnote>
         {field.value === 'high'
-          ? 'While this dog is out, every neighbor within 500\u00a0m is warned before letting theirs out.'
-          : 'Choose High to warn every neighbor within 500\u00a0m while this dog is out.'}
+          ? `While this dog is out, every neighbor within ${RANGE_LABEL} is warned before letting theirs out.`
+          : `Choose High to warn every neighbor within ${RANGE_LABEL} while this dog is out.`}
       </Footnote>
     </View>
   );

@@ -10,6 +10,7 @@ import { useLastUpdatedTime } from '../../../hooks/useLastUpdatedTime';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectIsOffline } from '../../../redux/selectors/connection';
 import { selectNearbyDogs, type NearbyDog } from '../../../redux/selectors/dogStates';
+import { RANGE_LABEL } from '../../../utils/distanceBand';
 import { selectHasNeighborInRange } from '../status/selectors';
 import { ExpandableListCard } from './ExpandableListCard';
 import { NearbyDogRow } from './NearbyDogRow';
@@ -64,7 +65,7 @@ function EmptyRow() {
       <Row
         icon={UserRoundPlus}
         title="Invite your neighbors"
-        subtitle="Dogs within 500 m show up here."
+        subtitle={`Dogs within ${RANGE_LABEL} show up here.`}
         onPress={() => navigation.navigate('Tabs', { screen: 'Circle' })}
       />
     );

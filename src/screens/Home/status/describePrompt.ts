@@ -26,8 +26,9 @@ export interface PromptStatus {
 /** Words the conflict sheet. */
 export function describePrompt(status: PromptStatus, formatInstant: FormatInstant): Description {
   if (status.conflictNames.length === 0) {
+    // The snapshot does not say whether a neighbor’s outing ended by a bring-in or an auto-return.
     return {
-      title: `${createNeighborPhrase(status.initialConflictNames).withVerb} back inside`,
+      title: `${createNeighborPhrase(status.initialConflictNames).withVerb} marked inside`,
       message: formatClearedMessage(status, formatInstant),
     };
   }
@@ -64,5 +65,5 @@ function formatClearedMessage(status: PromptStatus, formatInstant: FormatInstant
     const { text } = createNeighborPhrase(getNames(status.neighborTurn.neighborDogs));
     return formatNeighborTurn(text, status.neighborTurn, formatInstant);
   }
-  return `It’s clear for ${createUncountedPhrase(getNames(status.ownDogs)).text} now.`;
+  return `It looks clear for ${createUncountedPhrase(getNames(status.ownDogs)).text} now.`;
 }

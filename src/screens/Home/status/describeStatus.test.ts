@@ -103,7 +103,7 @@ test.each([
   ],
   [
     'No neighbors in range',
-    'Everyone in your circles lives over 500 m away.',
+    'Everyone in your circles lives over 500\u00a0m away.',
     { kind: 'noNeighborInRange', hasNeighbor: true },
   ],
   ['Rex goes out soon', 'Planned for 7:42. Best to be inside by then.', { kind: 'planSoon', plan }],

@@ -1,3 +1,4 @@
+import { RANGE_LABEL } from '../../../utils/distanceBand';
 import {
   createNeighborPhrase,
   createOwnPhrase,
@@ -44,7 +45,7 @@ export function describeStatus(status: Status, formatInstant: FormatInstant): De
       return status.hasNeighbor
         ? {
             title: 'No neighbors in range',
-            message: 'Everyone in your circles lives over 500 m away.',
+            message: `Everyone in your circles lives over ${RANGE_LABEL} away.`,
           }
         : {
             title: 'No neighbors yet',

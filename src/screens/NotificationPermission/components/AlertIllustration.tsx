@@ -5,6 +5,7 @@ import { Row } from '../../../components/Row/Row';
 import type { ThemeColors } from '../../../constants/colors';
 import { CARD_PADDING, RADIUS } from '../../../constants/layout';
 import { useStyles } from '../../../hooks/useTheme';
+import { formatMeters } from '../../../utils/distanceBand';
 
 /** Two example alerts. Decorative: the text below it says the same. */
 export function AlertIllustration() {
@@ -15,7 +16,7 @@ export function AlertIllustration() {
         <Row
           leading={<DogAvatar dog={{ earShape: 'pointed', coat: 'black' }} size={40} />}
           title="Nearby dog out"
-          subtitle="Under 100 m away"
+          subtitle={`Under ${formatMeters(100)} away`}
         />
       </Card>
       <Card style={[styles.alert, styles.secondAlert]}>
