@@ -28,7 +28,7 @@ export function formatTilePoint(point: MapPoint, tile: Tile): string {
   return `${x.toFixed(2)} ${y.toFixed(2)}`;
 }
 
-export function formatTilePath({ zoom, x, y }: Tile): string {
+function formatTilePath({ zoom, x, y }: Tile): string {
   return `${zoom}/${x}/${y}.png`;
 }
 

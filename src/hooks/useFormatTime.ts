@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { formatInstant, formatWallClockTime } from '../utils/timeFormat';
 import { usePlatform } from './usePlatform';
 
-export interface TimeFormatter {
+interface TimeFormatter {
   /** Formats an RFC 3339 instant or epoch milliseconds in the device's time zone. */
   formatInstant(instant: string | number): string;
   /** Formats HH:mm. */

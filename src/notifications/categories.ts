@@ -1,7 +1,7 @@
 /** open is a press on the notification itself. */
 export type NotificationAction = 'open' | 'bringIn' | 'extendOuting' | 'letOut' | 'checkConflicts';
 
-export interface NotificationButton {
+interface NotificationButton {
   action: NotificationAction;
   label: string;
   /** An action that can end in the conflict sheet must open the app from the start. */

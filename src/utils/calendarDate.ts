@@ -8,7 +8,7 @@ export function addDays(date: string, dayCount: number): string {
 }
 
 /** Returns 0 for Monday through 6 for Sunday. */
-export function getDayOfWeekIndex(date: string): number {
+function getDayOfWeekIndex(date: string): number {
   return (dayjs(date).day() + 6) % 7;
 }
 

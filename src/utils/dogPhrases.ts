@@ -4,7 +4,7 @@ import { joinNames } from './text';
 const MAX_NAMES_LENGTH = 18;
 
 /** A noun phrase for one or more dogs, with the forms that must agree with it. */
-export interface DogPhrase {
+interface DogPhrase {
   text: string;
   isPlural: boolean;
   /** text followed by "is" or "are". */

@@ -3,7 +3,7 @@ import { INVITE_CODE_LENGTHS, normalizeCode, type InvitationKind } from './codes
 import { countCharacters, countUtf8Bytes } from './text';
 
 /** The `rules` of a react-hook-form text field. validate returns true or the error message. */
-export interface TextRules {
+interface TextRules {
   validate(value: string): true | string;
 }
 

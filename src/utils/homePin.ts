@@ -16,7 +16,7 @@ export interface HomePin {
   source: 'default' | 'coordinates' | 'approximateLocation' | 'gesture';
 }
 
-export type PinStatus = 'unplaced' | 'approximate' | 'tooCoarse' | 'valid';
+type PinStatus = 'unplaced' | 'approximate' | 'tooCoarse' | 'valid';
 
 /** Opens the world map at the longitude whose solar time is utcOffsetMin. */
 export function createDefaultPin(utcOffsetMin: number): HomePin {

@@ -1,6 +1,6 @@
 import type { MessageTemplate } from '../types/api';
 
-export interface TemplateMessage {
+interface TemplateMessage {
   template: MessageTemplate;
   text: string;
 }

@@ -20,7 +20,7 @@ const FAILURE_MESSAGES = {
 
 type FailureCause = keyof typeof FAILURE_MESSAGES;
 
-export type ParseCoordinatesResult =
+type ParseCoordinatesResult =
   { status: 'parsed'; coordinates: Coordinates } | { status: FailureCause; message: string };
 
 /** Zero-width and text direction marks, which map apps put around copied numbers. */

@@ -13,7 +13,7 @@ interface Exchange {
 }
 
 /** timeOut fails the request in the app, but the server can still receive it at a later step. */
-export type NetworkEvent = 'deliver' | 'drop' | 'duplicate' | 'timeOut';
+type NetworkEvent = 'deliver' | 'drop' | 'duplicate' | 'timeOut';
 
 export type FaultyNetwork = ReturnType<typeof createFaultyNetwork>;
 

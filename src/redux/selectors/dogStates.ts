@@ -10,7 +10,7 @@ import { EMPTY_ARRAY, EMPTY_RECORD } from './empty';
 import { selectActiveDogs, selectUser } from './household';
 import { selectQueueEntries } from './queue';
 
-export interface OwnDogState extends DogState {
+interface OwnDogState extends DogState {
   /** The dog has a queue entry that the server has not acknowledged. */
   isPending: boolean;
 }

@@ -3,7 +3,7 @@ import { selectHasSnapshot } from './connection';
 import { selectPasswordPrompt, selectSessionStatus } from './session';
 
 /** signedOut includes an expired session. ready covers onboarding and the main app. */
-export type SessionStage = 'restoring' | 'signedOut' | 'passwordPrompt' | 'loading' | 'ready';
+type SessionStage = 'restoring' | 'signedOut' | 'passwordPrompt' | 'loading' | 'ready';
 
 export function selectSessionStage(state: RootState): SessionStage {
   const status = selectSessionStatus(state);

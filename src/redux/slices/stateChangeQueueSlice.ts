@@ -4,7 +4,7 @@ import type { QueueEntry } from '../queueEntry';
 import { stateRestored } from '../storedState';
 import { syncSucceeded } from './connectionSlice';
 
-export interface ConflictPrompt {
+interface ConflictPrompt {
   /** The own dogs whose let-out awaits the user's choice. */
   dogIds: string[];
   /** The conflicts that opened the prompt. */

@@ -41,27 +41,6 @@ test('syncs on pull to refresh', async () => {
   expect(screen.getByText('Rex is out')).toBeOnTheScreen();
 });
 
-describe('without dog states', () => {
-  const snapshot = { profiles: createSnapshot().profiles };
-
-  test('shows a skeleton', async () => {
-    await renderScreen(HomeScreen, { snapshot });
-
-    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
-  });
-
-  test('loads after "Try again"', async () => {
-    const { server, advanceClock } = await renderScreen(HomeScreen, { snapshot, isOffline: true });
-    server.setReachable(true);
-    server.setSnapshot(createSnapshot());
-
-    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-    await advanceClock();
-
-    expect(screen.getByText('All clear')).toBeOnTheScreen();
-  });
-});
-
 test('"Let both out" opens one conflict sheet while the status card advises waiting', async () => {
   await renderScreen(HomeScreen, { snapshot: rexOutSnapshot });
 

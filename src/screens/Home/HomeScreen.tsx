@@ -4,7 +4,6 @@ import { Screen } from '../../components/Screen/Screen';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl/SyncRefreshControl';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCircles } from '../../redux/selectors/circles';
-import { selectHasSnapshot } from '../../redux/selectors/connection';
 import { selectActiveDogs } from '../../redux/selectors/household';
 import { ActivitySummaryCard } from '../Activity/components/ActivitySummaryCard';
 import { ConflictSheet } from './components/ConflictSheet';
@@ -12,37 +11,27 @@ import { DogCard } from './components/DogCard';
 import { SecondaryLetOutButton } from './components/GroupButtons';
 import { HomeHeader } from './components/HomeHeader';
 import { HomeStatusCard } from './components/HomeStatusCard';
-import { LoadingState } from './components/LoadingState';
 import { NearbyNow } from './components/NearbyNow';
 import { NoDogsState } from './components/NoDogsState';
 
 export function HomeScreen() {
-  const hasSnapshot = useAppSelector(selectHasSnapshot);
-  return (
-    <>
-      <Screen header={<HomeHeader />} refreshControl={<SyncRefreshControl />}>
-        {hasSnapshot ? <HomeContent /> : <LoadingState />}
-      </Screen>
-      <ConflictSheet />
-    </>
-  );
-}
-
-function HomeContent() {
   const dogs = useAppSelector(selectActiveDogs);
   const hasCircle = useAppSelector(state => selectCircles(state).length > 0);
   const hasDogs = dogs.length > 0;
   // Whatever can appear without a press comes after the dog cards, so their buttons do not move.
   return (
     <>
-      {hasDogs ? <HomeStatusCard /> : <NoDogsState />}
-      {dogs.map(dog => (
-        <DogCard key={dog.id} dog={dog} />
-      ))}
-      <SecondaryLetOutButton />
-      <NotificationBanner />
-      {hasCircle ? <NearbyNow /> : <JoinCircleCard />}
-      {hasDogs && <ActivitySummaryCard />}
+      <Screen header={<HomeHeader />} refreshControl={<SyncRefreshControl />}>
+        {hasDogs ? <HomeStatusCard /> : <NoDogsState />}
+        {dogs.map(dog => (
+          <DogCard key={dog.id} dog={dog} />
+        ))}
+        <SecondaryLetOutButton />
+        <NotificationBanner />
+        {hasCircle ? <NearbyNow /> : <JoinCircleCard />}
+        {hasDogs && <ActivitySummaryCard />}
+      </Screen>
+      <ConflictSheet />
     </>
   );
 }

@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { ConfirmButtons, type Confirmation } from '../../../components/ConfirmSheet/ConfirmButtons';
 import { Row } from '../../../components/Row/Row';
@@ -31,9 +31,6 @@ export function CircleSheet({ circle, onClose }: CircleSheetProps) {
   const neighbors = useAppSelector(selectNeighbors);
   const [isRenaming, setIsRenaming] = useState(false);
   const [confirmation, setConfirmation] = useState<Confirmation>();
-
-  // A Modal would stay above the screens that this sheet navigates to.
-  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   if (confirmation) {
     const { title, message } = confirmation;

@@ -22,7 +22,7 @@ export interface PlanStart {
   startMs: number;
 }
 
-export interface StatusInput extends WaitQueue {
+interface StatusInput extends WaitQueue {
   connectionStatus: ConnectionStatus;
   lastSyncedAt: number | null;
   insideDogs: Dog[];
