@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { GroupFormMode } from '../components/GroupForm/useGroupForm';
+import type { EmailCodePurpose } from '../utils/emailCode';
 
 export type TabParamList = {
   Home: undefined;
@@ -11,14 +13,14 @@ export type TabParamList = {
 export type RootStackParamList = {
   SignIn: { email: string } | undefined;
   SignUp: { email?: string } | undefined;
-  EmailCode: { email: string; purpose: 'signIn' | 'resetPassword'; resendDelayMs: number };
+  EmailCode: { email: string; purpose: EmailCodePurpose; resendDelayMs: number };
   NewPassword: undefined;
   Loading: undefined;
   Onboarding: undefined;
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Activity: undefined;
-  AddCircle: { mode: 'create' | 'join' };
+  AddCircle: { mode: GroupFormMode };
   ChangePassword: undefined;
   DogEditor: { dogId?: string } | undefined;
   HouseholdEditor: undefined;

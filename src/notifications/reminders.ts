@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { REMINDER_LEAD_TIME_MIN, WAIT_REQUEST_DURATION_MIN } from '../constants/durations';
 import type { AppNotification } from '../platform/notificationTypes';
 import type { RootState } from '../redux/rootReducer';
 import { selectClockOffsetMs } from '../redux/selectors/connection';
@@ -13,7 +14,7 @@ import { joinNames } from '../utils/text';
 import { formatInstant, formatWallClockTime } from '../utils/timeFormat';
 import type { NotificationCategory } from './categories';
 
-const LEAD_TIME_MS = 5 * MINUTE_MS;
+const LEAD_TIME_MS = REMINDER_LEAD_TIME_MIN * MINUTE_MS;
 const PLAN_HORIZON_DAY_COUNT = 30;
 /** Covers the error of the clock offset, so that a reminder is due when its push arrives. */
 const CLOCK_TOLERANCE_MS = 5 * SECOND_MS;
@@ -107,7 +108,7 @@ function createWaitReminder(request: WaitRequest, dog: Dog): Reminder {
     ...sharedFields,
     type: 'waitExpired',
     title: 'Still waiting?',
-    body: `${dog.name} has waited 10 minutes. See who is out now.`,
+    body: `${dog.name} has waited ${WAIT_REQUEST_DURATION_MIN} minutes. See who is out now.`,
     isSilent: false,
     displayAt: requestExpiresAt,
     expiresAt: requestExpiresAt + 30 * MINUTE_MS,

@@ -1,8 +1,9 @@
+import { WAIT_REQUEST_DURATION_MIN } from '../constants/durations';
 import type { DogState, User } from '../types/api';
 import { toServerInstant } from '../utils/clockOffset';
 import { MINUTE_MS } from '../utils/duration';
 
-export const WAIT_REQUEST_DURATION_MS = 10 * MINUTE_MS;
+export const WAIT_REQUEST_DURATION_MS = WAIT_REQUEST_DURATION_MIN * MINUTE_MS;
 
 export interface OutingReference {
   dogId: string;

@@ -1,3 +1,9 @@
+import {
+  MAX_CIRCLES_PER_HOUSEHOLD,
+  MAX_DOGS_PER_HOUSEHOLD,
+  MAX_HOUSEHOLDS_PER_CIRCLE,
+  MAX_MEMBERS_PER_HOUSEHOLD,
+} from '../constants/limits';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/duration';
 import { formatCount } from '../utils/text';
 import { ApiError, type ApiErrorCode } from './ApiError';
@@ -9,11 +15,11 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   admin_transfer_required: 'Make another member the admin before you leave.',
   already_in_household: 'You’re already in a household. Leave it first to join another.',
   body_too_large: 'That’s too long to send. Shorten it and try again.',
-  circle_full: 'That circle is full. A circle holds up to 50 households.',
-  circle_limit: 'A household can be in up to 5 circles. Leave one first.',
+  circle_full: `That circle is full. A circle holds up to ${MAX_HOUSEHOLDS_PER_CIRCLE} households.`,
+  circle_limit: `A household can be in up to ${MAX_CIRCLES_PER_HOUSEHOLD} circles. Leave one first.`,
   code_rate_limit: 'We can e-mail you 1 code a minute and 10 a day.',
   dog_archived: 'This dog has been archived.',
-  dog_limit: 'A household can have up to 10 dogs. Archive one first.',
+  dog_limit: `A household can have up to ${MAX_DOGS_PER_HOUSEHOLD} dogs. Archive one first.`,
   email_taken: 'That e-mail address already has an account. Sign in instead.',
   forbidden: 'You no longer have access to this.',
   home_pin_rate_limit: 'You can set a home pin 5 times in 30 days.',
@@ -28,7 +34,7 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   join_rate_limit: 'Too many invite codes that didn’t match.',
   mail_unavailable: 'We couldn’t send the e-mail just now. Please try again.',
   malformed_request: INCOMPATIBLE_APP_MESSAGE,
-  member_limit: 'That household is full. A household has up to 10 members.',
+  member_limit: `That household is full. A household has up to ${MAX_MEMBERS_PER_HOUSEHOLD} members.`,
   message_rate_limit: 'You can send 20 messages a minute.',
   method_not_allowed: INCOMPATIBLE_APP_MESSAGE,
   no_connection: 'No connection, try again',

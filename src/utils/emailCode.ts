@@ -1,5 +1,7 @@
 import { normalizeCode } from './codes';
 
+export type EmailCodePurpose = 'signIn' | 'resetPassword';
+
 export const EMAIL_CODE_LENGTH = 6;
 
 const COMPLETE_CODE_PATTERN = new RegExp(`\\d{${EMAIL_CODE_LENGTH}}`);

@@ -2,10 +2,10 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { CIRCLE_NAME_FIELD_PROPS, HOUSEHOLD_NAME_FIELD_PROPS } from '../../constants/formFields';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { INPUT_LIMITS } from '../../types/limits.generated';
 import { groupCode, INVITE_CODE_LENGTHS, type InvitationKind } from '../../utils/codes';
-import { createInviteCodeRules, createLengthRules } from '../../utils/formRules';
+import { createInviteCodeRules } from '../../utils/formRules';
 import { parseInvitation } from '../../utils/parseInvitation';
 import { TextField } from '../TextField/TextField';
 import { ModeOption } from './ModeOption';
@@ -15,22 +15,13 @@ const CONTENT = {
   household: {
     create: { title: 'Create a household', subtitle: 'You’re the first one here' },
     join: { title: 'Join a household', subtitle: 'With a code from home' },
-    nameField: {
-      label: 'Household name',
-      hint: 'neighbors see it',
-      placeholder: 'The Parkers, or Blue House',
-      rules: createLengthRules(INPUT_LIMITS.CreateHouseholdRequest.name),
-    },
+    nameField: HOUSEHOLD_NAME_FIELD_PROPS,
     codeLabel: 'Household code',
   },
   circle: {
     create: { title: 'Create a circle', subtitle: 'Then invite neighbors' },
     join: { title: 'Join a circle', subtitle: 'With a neighbor’s code' },
-    nameField: {
-      label: 'Circle name',
-      placeholder: 'Your street or building',
-      rules: createLengthRules(INPUT_LIMITS.CreateCircleRequest.name),
-    },
+    nameField: CIRCLE_NAME_FIELD_PROPS,
     codeLabel: 'Circle code',
   },
 };
@@ -87,8 +78,7 @@ export function GroupFields({ kind, form, onEdit, onSubmit }: GroupFieldsProps) 
           {...content.nameField}
           control={control}
           name="name"
-          autoCapitalize="words"
-          autoComplete="off"
+
           returnKeyType="go"
           onSubmitEditing={() => onSubmit()}
         />

@@ -1,5 +1,6 @@
 import { isPermanentError } from '../../services/ApiError';
 import type { LoginRequest, Session, SignUpRequest, VerifyEmailCodeRequest } from '../../types/api';
+import type { EmailCodePurpose } from '../../utils/emailCode';
 import { selectIsSignedOut } from '../selectors/session';
 import { signedIn, signedOut, type PasswordPrompt } from '../slices/sessionSlice';
 import type { AppThunk } from '../store';
@@ -49,7 +50,7 @@ export function signInWithPassword(request: LoginRequest): AppThunk<Promise<void
 
 export function signInWithCode(
   request: VerifyEmailCodeRequest,
-  purpose: 'signIn' | 'resetPassword',
+  purpose: EmailCodePurpose,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api }) => {
     const session = await api.verifyEmailCode(request);

@@ -8,13 +8,10 @@ import { Screen } from '../../components/Screen/Screen';
 import { Text } from '../../components/Text/Text';
 import { TextField } from '../../components/TextField/TextField';
 import { showToast } from '../../components/Toast/showToast';
+import { CURRENT_PASSWORD_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../../constants/formFields';
 import { useWrite } from '../../hooks/useWrite';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUser } from '../../redux/selectors/household';
-import { INPUT_LIMITS } from '../../types/limits.generated';
-import { CURRENT_PASSWORD_RULES, NEW_PASSWORD_RULES } from '../../utils/formRules';
-
-const NEW_PASSWORD_HINT = `at least ${INPUT_LIMITS.SetPasswordRequest.newPassword.minLength} characters`;
 
 export function ChangePasswordScreen() {
   const hasPassword = useAppSelector(state => selectUser(state)?.hasPassword ?? false);
@@ -52,29 +49,20 @@ export function ChangePasswordScreen() {
       </Text>
       {hasPassword && (
         <TextField
+          {...CURRENT_PASSWORD_FIELD_PROPS}
           control={control}
           name="currentPassword"
-          rules={CURRENT_PASSWORD_RULES}
           label="Current password"
-          secureTextEntry
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete="current-password"
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('newPassword')}
         />
       )}
       <TextField
+        {...NEW_PASSWORD_FIELD_PROPS}
         control={control}
         name="newPassword"
-        rules={NEW_PASSWORD_RULES}
         label="New password"
-        hint={NEW_PASSWORD_HINT}
-        secureTextEntry
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="new-password"
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />

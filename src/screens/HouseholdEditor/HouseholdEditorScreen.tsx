@@ -13,13 +13,12 @@ import { Row } from '../../components/Row/Row';
 import { Screen } from '../../components/Screen/Screen';
 import { TextField } from '../../components/TextField/TextField';
 import { showToast } from '../../components/Toast/showToast';
+import { HOUSEHOLD_NAME_FIELD_PROPS } from '../../constants/formFields';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useWrite } from '../../hooks/useWrite';
 import { useAppSelector } from '../../redux/hooks';
 import { selectHousehold } from '../../redux/selectors/household';
 import type { Household } from '../../types/api';
-import { INPUT_LIMITS } from '../../types/limits.generated';
-import { createLengthRules } from '../../utils/formRules';
 import {
   createHomeFields,
   createPin,
@@ -78,13 +77,9 @@ function HouseholdForm({ household }: { household: Household }) {
     >
       <OfflineBanner />
       <TextField
+        {...HOUSEHOLD_NAME_FIELD_PROPS}
         control={control}
         name="name"
-        label="Household name"
-        hint="neighbors see it"
-        rules={createLengthRules(INPUT_LIMITS.UpdateHouseholdRequest.name)}
-        autoCapitalize="words"
-        autoComplete="off"
         returnKeyType="done"
       />
       {savedPin ? (

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useMemo } from 'react';
+import { MAX_SNAPSHOT_MESSAGES_PER_CIRCLE } from '../../constants/limits';
 import { usePagedList, type PagedList } from '../../hooks/usePagedList';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../redux/hooks';
@@ -6,10 +7,8 @@ import { selectCircleMessages } from '../../redux/selectors/messages';
 import type { Message, MessagePage } from '../../types/api';
 import { mergeMessages } from '../../utils/messageThread';
 
-const SNAPSHOT_MESSAGE_LIMIT = 50;
-
 function toFirstPage(items: Message[]): MessagePage {
-  const isFull = items.length >= SNAPSHOT_MESSAGE_LIMIT;
+  const isFull = items.length >= MAX_SNAPSHOT_MESSAGES_PER_CIRCLE;
   return { items, nextCursor: isFull ? items.at(-1)?.cursor : undefined };
 }
 

@@ -8,7 +8,7 @@ import { ScreenIntro } from '../../components/ScreenIntro/ScreenIntro';
 import { SignOutButton } from '../../components/SignOutButton/SignOutButton';
 import { TextField } from '../../components/TextField/TextField';
 import { showToast } from '../../components/Toast/showToast';
-import { NEW_PASSWORD_FIELD_PROPS } from '../../constants/credentialFields';
+import { NEW_PASSWORD_FIELD_PROPS } from '../../constants/formFields';
 import { useWrite } from '../../hooks/useWrite';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPasswordPrompt } from '../../redux/selectors/session';

@@ -10,13 +10,10 @@ import { Row } from '../../components/Row/Row';
 import { Screen } from '../../components/Screen/Screen';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { TextField } from '../../components/TextField/TextField';
+import { DISPLAY_NAME_FIELD_PROPS } from '../../constants/formFields';
 import { useWrite } from '../../hooks/useWrite';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUser } from '../../redux/selectors/household';
-import { INPUT_LIMITS } from '../../types/limits.generated';
-import { createLengthRules } from '../../utils/formRules';
-
-const DISPLAY_NAME_RULES = createLengthRules(INPUT_LIMITS.UpdateUserRequest.displayName);
 
 export function ProfileScreen() {
   const user = useAppSelector(selectUser);
@@ -44,13 +41,9 @@ export function ProfileScreen() {
       }
     >
       <TextField
+        {...DISPLAY_NAME_FIELD_PROPS}
         control={control}
         name="displayName"
-        rules={DISPLAY_NAME_RULES}
-        label="Display name"
-        autoCapitalize="words"
-        autoComplete="given-name"
-        autoCorrect={false}
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />

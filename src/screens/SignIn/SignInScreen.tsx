@@ -10,14 +10,15 @@ import { Text } from '../../components/Text/Text';
 import { TextField } from '../../components/TextField/TextField';
 import { TextLink } from '../../components/TextLink/TextLink';
 import { YardScene } from '../../components/YardScene/YardScene';
-import { CURRENT_PASSWORD_FIELD_PROPS, EMAIL_FIELD_PROPS } from '../../constants/credentialFields';
+import { CURRENT_PASSWORD_FIELD_PROPS, EMAIL_FIELD_PROPS } from '../../constants/formFields';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useWrite } from '../../hooks/useWrite';
-import type { RootScreenProps, RootStackParamList } from '../../navigation/types';
+import type { RootScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectUser } from '../../redux/selectors/household';
 import { signInWithPassword } from '../../redux/thunks/session';
 import { ensureEmailCode } from '../../services/ensureEmailCode';
+import type { EmailCodePurpose } from '../../utils/emailCode';
 import { ExpiredSessionBanner } from './components/ExpiredSessionBanner';
 import { InvitationBanner } from './components/InvitationBanner';
 import { styles } from './SignInScreen.styles';
@@ -44,7 +45,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
     return signIn.runWrite(() => dispatch(signInWithPassword({ email: email.trim(), password })));
   });
 
-  async function requestCode(purpose: RootStackParamList['EmailCode']['purpose']) {
+  async function requestCode(purpose: EmailCodePurpose) {
     signIn.clearError();
     clearErrors('password');
     if (codeRequest.isBusy || !(await trigger('email', { shouldFocus: true }))) {

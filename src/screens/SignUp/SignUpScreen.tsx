@@ -7,7 +7,7 @@ import { StackHeader } from '../../components/Header/StackHeader';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenIntro } from '../../components/ScreenIntro/ScreenIntro';
 import { TextField } from '../../components/TextField/TextField';
-import { EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../../constants/credentialFields';
+import { EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../../constants/formFields';
 import { useWrite } from '../../hooks/useWrite';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../redux/hooks';

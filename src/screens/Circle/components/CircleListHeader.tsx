@@ -7,6 +7,7 @@ import { EmptyState } from '../../../components/EmptyState/EmptyState';
 import { Footnote } from '../../../components/Footnote/Footnote';
 import { InviteCard } from '../../../components/InviteCard/InviteCard';
 import { OfflineBanner } from '../../../components/OfflineBanner/OfflineBanner';
+import { MAX_HOUSEHOLDS_PER_CIRCLE } from '../../../constants/limits';
 import { useStyles } from '../../../hooks/useTheme';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectIsOrganizer } from '../../../redux/selectors/circleMembers';
@@ -15,8 +16,6 @@ import type { Circle, Neighbor } from '../../../types/api';
 import { isInRange, RANGE_LABEL } from '../../../utils/distanceBand';
 import { createStyles } from '../CircleScreen.styles';
 import { ReportsBanner } from './ReportsBanner';
-
-const MAX_HOUSEHOLD_COUNT = 50;
 
 interface CircleListHeaderProps {
   circle: Circle;
@@ -30,7 +29,7 @@ export function CircleListHeader({ circle, neighbors, refreshCount }: CircleList
   return (
     <View style={styles.section}>
       <OfflineBanner />
-      {circle.householdIds.length < MAX_HOUSEHOLD_COUNT ? (
+      {circle.householdIds.length < MAX_HOUSEHOLDS_PER_CIRCLE ? (
         <InviteCard kind="circle" group={circle} />
       ) : (
         <Footnote>This circle is full, so nobody new can join.</Footnote>

@@ -7,13 +7,12 @@ import { AddCircleButtons } from '../../../components/JoinCircleCard/AddCircleBu
 import { ListCard } from '../../../components/ListCard/ListCard';
 import { Row } from '../../../components/Row/Row';
 import { Touchable } from '../../../components/Touchable/Touchable';
+import { MAX_CIRCLES_PER_HOUSEHOLD } from '../../../constants/limits';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectCircles } from '../../../redux/selectors/circles';
 import { selectUnreadCounts } from '../../../redux/selectors/messages';
 import { circleSelected } from '../../../redux/slices/preferencesSlice';
 import { formatCount } from '../../../utils/text';
-
-const MAX_CIRCLE_COUNT = 5;
 
 interface CircleSwitcherProps {
   selectedCircleId: string;
@@ -54,11 +53,11 @@ export function CircleSwitcher({ selectedCircleId, onSelect }: CircleSwitcherPro
           </Touchable>
         ))}
       </ListCard>
-      {circles.length < MAX_CIRCLE_COUNT ? (
+      {circles.length < MAX_CIRCLES_PER_HOUSEHOLD ? (
         <AddCircleButtons />
       ) : (
         <Footnote>
-          {`A household can be in up to ${MAX_CIRCLE_COUNT} circles. Leave one to add another.`}
+          {`A household can be in up to ${MAX_CIRCLES_PER_HOUSEHOLD} circles. Leave one to add another.`}
         </Footnote>
       )}
     </>

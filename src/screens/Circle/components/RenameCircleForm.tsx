@@ -2,12 +2,9 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner/ErrorBanner';
 import { TextField } from '../../../components/TextField/TextField';
+import { CIRCLE_NAME_FIELD_PROPS } from '../../../constants/formFields';
 import { useWrite } from '../../../hooks/useWrite';
 import type { Circle, UpdateCircleRequest } from '../../../types/api';
-import { INPUT_LIMITS } from '../../../types/limits.generated';
-import { createLengthRules } from '../../../utils/formRules';
-
-const NAME_RULES = createLengthRules(INPUT_LIMITS.UpdateCircleRequest.name);
 
 interface RenameCircleFormProps {
   circle: Circle;
@@ -30,12 +27,10 @@ export function RenameCircleForm({ circle, onSaved }: RenameCircleFormProps) {
   return (
     <>
       <TextField
+        {...CIRCLE_NAME_FIELD_PROPS}
         control={control}
         name="name"
-        rules={NAME_RULES}
-        label="Circle name"
         autoFocus
-        autoCapitalize="words"
         returnKeyType="done"
         onSubmitEditing={() => saveName()}
       />

@@ -1,3 +1,4 @@
+import { WAIT_REQUEST_DURATION_MIN } from '../../../constants/durations';
 import type { ConnectionStatus } from '../../../redux/slices/connectionSlice';
 import type { Dog } from '../../../types/api';
 import {
@@ -43,7 +44,7 @@ export function describePrompt(status: PromptStatus, formatInstant: FormatInstan
     title: `${neighborDogs.text} may still be outside`,
     message:
       status.connectionStatus === 'offline'
-        ? 'You’re offline, so we can’t check. We can still remind you in 10 minutes.'
+        ? `You’re offline, so we can’t check. We can still remind you in ${WAIT_REQUEST_DURATION_MIN} minutes.`
         : 'We’re checking for the latest.',
   };
 }

@@ -8,12 +8,11 @@ import { ListCard } from '../../../components/ListCard/ListCard';
 import { Row } from '../../../components/Row/Row';
 import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
 import { TextLink } from '../../../components/TextLink/TextLink';
+import { MAX_DOGS_PER_HOUSEHOLD } from '../../../constants/limits';
 import { REACTIVITY_LEVELS } from '../../../constants/reactivity';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectActiveDogs } from '../../../redux/selectors/household';
 import type { Dog } from '../../../types/api';
-
-const MAX_ACTIVE_DOGS = 10;
 
 export function DogSection() {
   const navigation = useNavigation();
@@ -28,13 +27,13 @@ export function DogSection() {
       />
     );
   }
-  const isFull = dogs.length >= MAX_ACTIVE_DOGS;
+  const isFull = dogs.length >= MAX_DOGS_PER_HOUSEHOLD;
   return (
     <>
       <SectionHeader title="Dogs">{!isFull && <TextLink {...addAction} />}</SectionHeader>
       {isFull && (
         <Footnote>
-          A household can have up to {MAX_ACTIVE_DOGS} dogs. Archive one to add another.
+          A household can have up to {MAX_DOGS_PER_HOUSEHOLD} dogs. Archive one to add another.
         </Footnote>
       )}
       <ListCard>

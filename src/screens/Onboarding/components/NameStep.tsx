@@ -2,11 +2,10 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner/ErrorBanner';
 import { TextField } from '../../../components/TextField/TextField';
+import { DISPLAY_NAME_FIELD_PROPS } from '../../../constants/formFields';
 import { useWrite } from '../../../hooks/useWrite';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectUser } from '../../../redux/selectors/household';
-import { INPUT_LIMITS } from '../../../types/limits.generated';
-import { createLengthRules } from '../../../utils/formRules';
 import { FeatureSummary } from './FeatureSummary';
 import { StepLayout } from './StepLayout';
 
@@ -32,14 +31,10 @@ export function NameStep({ onSaved }: { onSaved?(): void }) {
       footer={<Button label="Continue" isBusy={isBusy} onPress={submitForm} />}
     >
       <TextField
+        {...DISPLAY_NAME_FIELD_PROPS}
         control={control}
         name="displayName"
-        label="Display name"
         placeholder="A first name is enough"
-        rules={createLengthRules(INPUT_LIMITS.UpdateUserRequest.displayName)}
-        autoCapitalize="words"
-        autoComplete="given-name"
-        autoCorrect={false}
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}
       />

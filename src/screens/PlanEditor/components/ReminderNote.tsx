@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon/Icon';
 import { Text } from '../../../components/Text/Text';
 import { TextLink } from '../../../components/TextLink/TextLink';
+import { REMINDER_LEAD_TIME_MIN } from '../../../constants/durations';
 import { useAppSelector } from '../../../redux/hooks';
 import type { RootState } from '../../../redux/rootReducer';
 import { selectUser } from '../../../redux/selectors/household';
@@ -26,7 +27,7 @@ export function ReminderNote() {
     <View style={styles.note}>
       <Icon icon={noReminderReason ? BellOff : Bell} color="textMuted" size={18} />
       <Text variant="caption" color="textMuted" style={styles.text}>
-        {noReminderReason ?? 'We’ll remind you 5 minutes before.'}
+        {noReminderReason ?? `We’ll remind you ${REMINDER_LEAD_TIME_MIN} minutes before.`}
       </Text>
       {noReminderReason !== undefined && (
         <TextLink label="Settings" onPress={() => navigation.navigate('Settings')} />

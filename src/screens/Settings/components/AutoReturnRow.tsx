@@ -8,6 +8,7 @@ import { Footnote } from '../../../components/Footnote/Footnote';
 import { IconButton } from '../../../components/IconButton/IconButton';
 import { Row } from '../../../components/Row/Row';
 import { Text } from '../../../components/Text/Text';
+import { REMINDER_LEAD_TIME_MIN } from '../../../constants/durations';
 import { MIN_TOUCH_TARGET } from '../../../constants/layout';
 import { useTheme } from '../../../hooks/useTheme';
 import { INPUT_LIMITS } from '../../../types/limits.generated';
@@ -40,7 +41,7 @@ function AutoReturnSheet({ initialMinutes, onClose }: { initialMinutes: number; 
   return (
     <SettingSheet
       title="Auto-return"
-      message="If nobody taps “Bring in”, a dog that you let out is marked inside after this long, so neighbors aren’t left waiting. We ask “Still out?” 5 minutes before."
+      message={`If nobody taps “Bring in”, a dog that you let out is marked inside after this long, so neighbors aren’t left waiting. We ask “Still out?” ${REMINDER_LEAD_TIME_MIN} minutes before.`}
       changes={{ autoReturnMin: minutes }}
       onClose={onClose}
     >

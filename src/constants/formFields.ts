@@ -1,5 +1,10 @@
 import { INPUT_LIMITS } from '../types/limits.generated';
-import { CURRENT_PASSWORD_RULES, EMAIL_RULES, NEW_PASSWORD_RULES } from '../utils/formRules';
+import {
+  createLengthRules,
+  CURRENT_PASSWORD_RULES,
+  EMAIL_RULES,
+  NEW_PASSWORD_RULES,
+} from '../utils/formRules';
 
 const VERBATIM_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -29,4 +34,29 @@ export const NEW_PASSWORD_FIELD_PROPS = {
   secureTextEntry: true,
   autoComplete: 'new-password',
   returnKeyType: 'go',
+} as const;
+
+export const DISPLAY_NAME_FIELD_PROPS = {
+  label: 'Display name',
+  rules: createLengthRules(INPUT_LIMITS.UpdateUserRequest.displayName),
+  autoCapitalize: 'words',
+  autoComplete: 'given-name',
+  autoCorrect: false,
+} as const;
+
+export const HOUSEHOLD_NAME_FIELD_PROPS = {
+  label: 'Household name',
+  hint: 'neighbors see it',
+  placeholder: 'The Parkers, or Blue House',
+  rules: createLengthRules(INPUT_LIMITS.CreateHouseholdRequest.name),
+  autoCapitalize: 'words',
+  autoComplete: 'off',
+} as const;
+
+export const CIRCLE_NAME_FIELD_PROPS = {
+  label: 'Circle name',
+  placeholder: 'Your street or building',
+  rules: createLengthRules(INPUT_LIMITS.CreateCircleRequest.name),
+  autoCapitalize: 'words',
+  autoComplete: 'off',
 } as const;
