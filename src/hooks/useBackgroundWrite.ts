@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import Toast from 'react-native-toast-message';
+import { showErrorToast } from '../components/Toast/showToast';
 import type { Write } from '../redux/thunks/write';
 import { useWrite } from './useWrite';
 
@@ -21,7 +21,7 @@ export function useBackgroundWrite(failureText: string) {
   async function runWrite<Value>(write: Write<Value>) {
     const result = await controller.runWrite(write);
     if (!result.ok && !isMounted.current) {
-      Toast.show({ type: 'error', text1: `${failureText} ${result.errorMessage}` });
+      showErrorToast(`${failureText} ${result.errorMessage}`);
     }
     return result;
   }

@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import { showErrorToast } from '../../../src/components/Toast/showToast';
 import { signInWithPassword, signOut } from '../../../src/redux/thunks/session';
 import { performWrite } from '../../../src/redux/thunks/write';
 import type { Runtime } from '../../../src/runtime/createRuntime';
@@ -11,6 +11,6 @@ export async function switchUser({ ready, store }: Runtime, request: LoginReques
   const signIn = () => store.dispatch(signInWithPassword(request));
   const result = await store.dispatch(performWrite(signIn));
   if (!result.ok) {
-    Toast.show({ type: 'error', text1: result.errorMessage });
+    showErrorToast(result.errorMessage);
   }
 }

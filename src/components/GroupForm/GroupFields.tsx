@@ -2,14 +2,22 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import type { ThemeColors } from '../../constants/colors';
 import { CIRCLE_NAME_FIELD_PROPS, HOUSEHOLD_NAME_FIELD_PROPS } from '../../constants/formFields';
+import { RADIUS } from '../../constants/layout';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useStyles } from '../../hooks/useTheme';
 import { groupCode, INVITE_CODE_LENGTHS, type InvitationKind } from '../../utils/codes';
 import { createInviteCodeRules } from '../../utils/formRules';
 import { parseInvitation } from '../../utils/parseInvitation';
+import { RadioRow } from '../RadioRow/RadioRow';
 import { TextField } from '../TextField/TextField';
-import { ModeOption } from './ModeOption';
 import type { GroupFormMode, GroupFormValues } from './useGroupForm';
+
+const MODES = [
+  { mode: 'create', icon: Plus },
+  { mode: 'join', icon: KeyRound },
+] as const;
 
 const CONTENT = {
   household: {
@@ -36,6 +44,7 @@ interface GroupFieldsProps {
 
 /** The choice between creating and joining, and the one field that the choice needs. */
 export function GroupFields({ kind, form, onEdit, onSubmit }: GroupFieldsProps) {
+  const styles = useStyles(createStyles);
   const { control, getValues, setValue } = form;
   const mode = useWatch({ control, name: 'mode' });
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -59,18 +68,16 @@ export function GroupFields({ kind, form, onEdit, onSubmit }: GroupFieldsProps) 
       {/* On a small phone, the options would push the field under the keyboard. */}
       {!isKeyboardVisible && (
         <View role="radiogroup" aria-label="Create or join" style={styles.options}>
-          <ModeOption
-            {...content.create}
-            icon={Plus}
-            isSelected={mode === 'create'}
-            onPress={() => selectMode('create')}
-          />
-          <ModeOption
-            {...content.join}
-            icon={KeyRound}
-            isSelected={mode === 'join'}
-            onPress={() => selectMode('join')}
-          />
+          {MODES.map(option => (
+            <RadioRow
+              key={option.mode}
+              {...content[option.mode]}
+              icon={option.icon}
+              isSelected={option.mode === mode}
+              onPress={() => selectMode(option.mode)}
+              style={[styles.option, option.mode === mode && styles.selectedOption]}
+            />
+          ))}
         </View>
       )}
       {mode === 'create' && (
@@ -102,6 +109,15 @@ export function GroupFields({ kind, form, onEdit, onSubmit }: GroupFieldsProps) 
   );
 }
 
-const styles = StyleSheet.create({
-  options: { gap: 8, paddingBottom: 4 },
-});
+const createStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    options: { gap: 8, paddingBottom: 4 },
+    option: {
+      paddingHorizontal: 14,
+      borderWidth: 1.5,
+      borderColor: colors.border,
+      borderRadius: RADIUS.card,
+      backgroundColor: colors.surface,
+    },
+    selectedOption: { borderColor: colors.primary },
+  });

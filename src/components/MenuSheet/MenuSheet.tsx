@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { ConfirmButtons, type Confirmation } from '../ConfirmSheet/ConfirmButtons';
+import type { Confirmation } from '../ConfirmSheet/ConfirmButtons';
+import { getConfirmSheetProps } from '../ConfirmSheet/ConfirmSheet';
 import { Row } from '../Row/Row';
 import { Sheet } from '../Sheet/Sheet';
 
@@ -30,15 +31,7 @@ export function MenuSheet({ title, message, items, onClose }: MenuSheetProps) {
   }
 
   if (confirmation) {
-    const buttons = <ConfirmButtons {...confirmation} onClose={onClose} />;
-    return (
-      <Sheet
-        title={confirmation.title}
-        message={confirmation.message}
-        onClose={onClose}
-        footer={buttons}
-      />
-    );
+    return <Sheet {...getConfirmSheetProps(confirmation, onClose)} />;
   }
   return (
     <Sheet title={title} message={message} onClose={onClose}>

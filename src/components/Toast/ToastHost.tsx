@@ -12,8 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectNextNotice } from '../../redux/selectors/queue';
 import { noticeDismissed } from '../../redux/slices/noticesSlice';
 import { Banner } from '../Banner/Banner';
-
-const NOTICE_DURATION_MS = 7_000;
+import { ERROR_TOAST_DURATION_MS, showErrorToast } from './showToast';
 
 const TOAST_CONFIG: ToastConfig = {
   success: ({ isVisible, text1 = '' }) =>
@@ -41,9 +40,9 @@ export function ToastHost() {
     if (!notice) {
       return undefined;
     }
-    Toast.show({ type: 'error', text1: notice.text, visibilityTime: NOTICE_DURATION_MS });
+    showErrorToast(notice.text);
     // onHide is not called when another toast replaces this one.
-    const timer = setTimeout(() => dispatch(noticeDismissed(notice.id)), NOTICE_DURATION_MS);
+    const timer = setTimeout(() => dispatch(noticeDismissed(notice.id)), ERROR_TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [dispatch, notice]);
 

@@ -54,3 +54,9 @@ test('reports an incorrect current password once', async () => {
 
   expect(screen.getAllByText('That isn’t your current password.')).toHaveLength(1);
 });
+
+test('shows the time of the last sync while offline', async () => {
+  await renderScreen(ChangePasswordScreen, { isOffline: true });
+
+  expect(screen.getByText(/Last updated 7:42/)).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { useDiscardGuard } from '../../components/DiscardGuard/useDiscardGuard';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
 import { Footnote } from '../../components/Footnote/Footnote';
 import { StackHeader } from '../../components/Header/StackHeader';
+import { OfflineBanner } from '../../components/OfflineBanner/OfflineBanner';
 import { Screen } from '../../components/Screen/Screen';
 import { Text } from '../../components/Text/Text';
 import { TextField } from '../../components/TextField/TextField';
@@ -44,6 +45,7 @@ export function ChangePasswordScreen() {
         </>
       }
     >
+      <OfflineBanner />
       <Text color="textMuted">
         Saving a password signs you out on your other devices. You stay signed in here.
       </Text>

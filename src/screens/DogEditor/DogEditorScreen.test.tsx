@@ -174,3 +174,9 @@ describe('an existing dog', () => {
     expect(server.getWrites()).toMatchObject([{ body: { archived: false } }]);
   });
 });
+
+test('shows the time of the last sync while offline', async () => {
+  await renderScreen(DogEditorScreen, { isOffline: true });
+
+  expect(screen.getByText(/Last updated 7:42/)).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import { Button } from '../../components/Button/Button';
 import { CharacterCounter } from '../../components/CharacterCounter/CharacterCounter';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
 import { StackHeader } from '../../components/Header/StackHeader';
+import { OfflineBanner } from '../../components/OfflineBanner/OfflineBanner';
 import { Screen } from '../../components/Screen/Screen';
 import { TextField } from '../../components/TextField/TextField';
 import type { RootScreenProps } from '../../navigation/types';
@@ -35,6 +36,7 @@ export function DogEditorScreen({ route }: RootScreenProps<'DogEditor'>) {
         </>
       }
     >
+      <OfflineBanner />
       {dog?.archived && <ArchivedCard dog={dog} />}
       <AvatarPicker control={control} />
       <TextField

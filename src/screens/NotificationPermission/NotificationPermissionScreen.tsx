@@ -3,20 +3,18 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import House from 'lucide-react-native/icons/house';
 import Moon from 'lucide-react-native/icons/moon';
 import PawPrint from 'lucide-react-native/icons/paw-print';
-import { View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
 import { StackHeader } from '../../components/Header/StackHeader';
 import { ListCard } from '../../components/ListCard/ListCard';
 import { Row } from '../../components/Row/Row';
 import { Screen } from '../../components/Screen/Screen';
-import { Text } from '../../components/Text/Text';
+import { ScreenIntro } from '../../components/ScreenIntro/ScreenIntro';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useWrite } from '../../hooks/useWrite';
 import { useAppDispatch } from '../../redux/hooks';
 import { requestNotificationPermission } from '../../redux/thunks/notifications';
 import { AlertIllustration } from './components/AlertIllustration';
-import { styles } from './NotificationPermissionScreen.styles';
 
 const NEARBY_ALERT_DETAILS = {
   android: 'These arrive even while Yardlight is closed.',
@@ -51,14 +49,10 @@ export function NotificationPermissionScreen() {
       }
     >
       <AlertIllustration />
-      <View style={styles.introduction}>
-        <Text role="heading" variant="title">
-          Know when it’s clear
-        </Text>
-        <Text color="textMuted">
-          A short alert at the right moment keeps the barking from starting.
-        </Text>
-      </View>
+      <ScreenIntro
+        title="Know when it’s clear"
+        message="A short alert at the right moment keeps the barking from starting."
+      />
       <ListCard>
         <Row icon={PawPrint} title="Alerts for dogs nearby" subtitle={NEARBY_ALERT_DETAILS[os]} />
         <Row

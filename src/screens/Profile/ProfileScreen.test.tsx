@@ -38,3 +38,9 @@ test('keeps the name after a failed save', async () => {
   expect(screen.getByText('No connection, try again')).toBeOnTheScreen();
   expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Maya L');
 });
+
+test('shows the time of the last sync while offline', async () => {
+  await renderScreen(ProfileScreen, { isOffline: true });
+
+  expect(screen.getByText(/Last updated 7:42/)).toBeOnTheScreen();
+});

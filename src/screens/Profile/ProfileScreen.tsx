@@ -6,6 +6,7 @@ import { ErrorBanner } from '../../components/ErrorBanner/ErrorBanner';
 import { Footnote } from '../../components/Footnote/Footnote';
 import { StackHeader } from '../../components/Header/StackHeader';
 import { ListCard } from '../../components/ListCard/ListCard';
+import { OfflineBanner } from '../../components/OfflineBanner/OfflineBanner';
 import { Row } from '../../components/Row/Row';
 import { Screen } from '../../components/Screen/Screen';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
@@ -40,6 +41,7 @@ export function ProfileScreen() {
         </>
       }
     >
+      <OfflineBanner />
       <TextField
         {...DISPLAY_NAME_FIELD_PROPS}
         control={control}

@@ -5,7 +5,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { ConfirmButtons, type Confirmation } from '../../../components/ConfirmSheet/ConfirmButtons';
+import type { Confirmation } from '../../../components/ConfirmSheet/ConfirmButtons';
+import { getConfirmSheetProps } from '../../../components/ConfirmSheet/ConfirmSheet';
 import { Row } from '../../../components/Row/Row';
 import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
 import { Sheet } from '../../../components/Sheet/Sheet';
@@ -33,9 +34,7 @@ export function CircleSheet({ circle, onClose }: CircleSheetProps) {
   const [confirmation, setConfirmation] = useState<Confirmation>();
 
   if (confirmation) {
-    const { title, message } = confirmation;
-    const buttons = <ConfirmButtons {...confirmation} onClose={onClose} />;
-    return <Sheet title={title} message={message} footer={buttons} onClose={onClose} />;
+    return <Sheet {...getConfirmSheetProps(confirmation, onClose)} />;
   }
   if (isRenaming) {
     return (

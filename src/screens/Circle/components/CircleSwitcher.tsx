@@ -1,12 +1,9 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Badge } from '../../../components/Badge/Badge';
 import { Footnote } from '../../../components/Footnote/Footnote';
-import { Icon } from '../../../components/Icon/Icon';
 import { InitialAvatar } from '../../../components/InitialAvatar/InitialAvatar';
 import { AddCircleButtons } from '../../../components/JoinCircleCard/AddCircleButtons';
 import { ListCard } from '../../../components/ListCard/ListCard';
-import { Row } from '../../../components/Row/Row';
-import { Touchable } from '../../../components/Touchable/Touchable';
+import { RadioRow } from '../../../components/RadioRow/RadioRow';
 import { MAX_CIRCLES_PER_HOUSEHOLD } from '../../../constants/limits';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectCircles } from '../../../redux/selectors/circles';
@@ -33,24 +30,17 @@ export function CircleSwitcher({ selectedCircleId, onSelect }: CircleSwitcherPro
     <>
       <ListCard isInset>
         {circles.map(({ id, name, householdIds }) => (
-          <Touchable
+          <RadioRow
             key={id}
-            role="radio"
-            aria-checked={id === selectedCircleId}
+            leading={<InitialAvatar name={name} />}
+            title={name}
+            subtitle={formatCount(householdIds.length, 'household')}
+            badge={
+              unreadCounts[id] > 0 && <Badge tone="error" label={`${unreadCounts[id]} unread`} />
+            }
+            isSelected={id === selectedCircleId}
             onPress={() => switchCircle(id)}
-          >
-            <Row
-              leading={<InitialAvatar name={name} />}
-              title={name}
-              subtitle={formatCount(householdIds.length, 'household')}
-              badge={
-                unreadCounts[id] > 0 && <Badge tone="error" label={`${unreadCounts[id]} unread`} />
-              }
-              trailing={
-                id === selectedCircleId && <Icon icon={CircleCheck} color="primary" size={24} />
-              }
-            />
-          </Touchable>
+          />
         ))}
       </ListCard>
       {circles.length < MAX_CIRCLES_PER_HOUSEHOLD ? (

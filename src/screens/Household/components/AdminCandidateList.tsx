@@ -1,14 +1,10 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner/ErrorBanner';
-import { Icon } from '../../../components/Icon/Icon';
 import { InitialAvatar } from '../../../components/InitialAvatar/InitialAvatar';
 import { ListCard } from '../../../components/ListCard/ListCard';
-import { Row } from '../../../components/Row/Row';
-import { Touchable } from '../../../components/Touchable/Touchable';
+import { RadioRow } from '../../../components/RadioRow/RadioRow';
 import { useWrite } from '../../../hooks/useWrite';
 import type { Member } from '../../../types/api';
 
@@ -27,25 +23,13 @@ export function AdminCandidateList({ householdId, members }: AdminCandidateListP
       <View role="radiogroup" aria-label="New admin">
         <ListCard isInset>
           {members.map(member => (
-            <Touchable
+            <RadioRow
               key={member.userId}
-              role="radio"
-              aria-label={member.displayName}
-              aria-checked={member === candidate}
+              leading={<InitialAvatar name={member.displayName} />}
+              title={member.displayName}
+              isSelected={member === candidate}
               onPress={() => setSelectedUserId(member.userId)}
-            >
-              <Row
-                leading={<InitialAvatar name={member.displayName} />}
-                title={member.displayName}
-                trailing={
-                  member === candidate ? (
-                    <Icon icon={CircleCheck} color="primary" size={24} />
-                  ) : (
-                    <Icon icon={Circle} color="outline" size={24} />
-                  )
-                }
-              />
-            </Touchable>
+            />
           ))}
         </ListCard>
       </View>

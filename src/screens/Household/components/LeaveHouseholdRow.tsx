@@ -1,6 +1,7 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import { useState } from 'react';
-import { ConfirmButtons, type Confirmation } from '../../../components/ConfirmSheet/ConfirmButtons';
+import type { Confirmation } from '../../../components/ConfirmSheet/ConfirmButtons';
+import { getConfirmSheetProps } from '../../../components/ConfirmSheet/ConfirmSheet';
 import { Row } from '../../../components/Row/Row';
 import { Sheet } from '../../../components/Sheet/Sheet';
 import { useAppSelector } from '../../../redux/hooks';
@@ -54,12 +55,5 @@ function LeaveSheet({ household, userId, onClose }: LeaveSheetProps) {
     isDestructive: true,
     onConfirm: api => api.removeMember(household.id, userId),
   };
-  return (
-    <Sheet
-      title={confirmation.title}
-      message={confirmation.message}
-      onClose={onClose}
-      footer={<ConfirmButtons {...confirmation} onClose={onClose} />}
-    />
-  );
+  return <Sheet {...getConfirmSheetProps(confirmation, onClose)} />;
 }

@@ -1,11 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon/Icon';
-import { Row } from '../../../components/Row/Row';
+import { RadioRow } from '../../../components/RadioRow/RadioRow';
 import { Sheet } from '../../../components/Sheet/Sheet';
 import { Text } from '../../../components/Text/Text';
 import { Touchable } from '../../../components/Touchable/Touchable';
@@ -60,19 +59,12 @@ export function RecipientPicker({ circle, recipientId, onChange }: RecipientPick
         >
           <View role="radiogroup">
             {options.map(({ id, ...rowProps }) => (
-              <Touchable
+              <RadioRow
                 key={id ?? circle.id}
-                role="radio"
-                aria-checked={id === recipientId}
+                {...rowProps}
+                isSelected={id === recipientId}
                 onPress={() => selectRecipient(id)}
-              >
-                <Row
-                  {...rowProps}
-                  trailing={
-                    id === recipientId && <Icon icon={CircleCheck} color="primary" size={24} />
-                  }
-                />
-              </Touchable>
+              />
             ))}
           </View>
         </Sheet>
