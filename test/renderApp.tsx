@@ -2,7 +2,7 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { act, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { RuntimeProvider } from '../src/context/RuntimeContext';
+import { RuntimeProvider } from '../src/context/RuntimeProvider';
 import { RootNavigator } from '../src/navigation/RootNavigator';
 import type { Runtime } from '../src/runtime/createRuntime';
 import { advanceClock, createTestRuntime, type TestRuntimeOptions } from './createTestRuntime';

@@ -5,7 +5,7 @@ import { act, render } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { RuntimeProvider } from '../src/context/RuntimeContext';
+import { RuntimeProvider } from '../src/context/RuntimeProvider';
 import type { RootStackParamList, TabParamList } from '../src/navigation/types';
 import { advanceClock, createTestRuntime, type TestRuntimeOptions } from './createTestRuntime';
 

@@ -1,5 +1,5 @@
 import type { Route } from '@playwright/test';
-import { groupCode } from '../../src/utils/codes';
+import { formatCode } from '../../src/utils/codes';
 import { letDogOut } from '../support/accounts';
 import { createThreeHouseholds, openCircleTab, openThread } from '../support/circles';
 import { expect, test } from '../support/fixtures';
@@ -99,7 +99,7 @@ test('the organizer replaces the invite code', async ({ server, openDevice }) =>
   await pressButtons(page, 'Manage circles', 'Get a new code', 'Replace code');
 
   await expect(page.getByText(/^[A-Z\d]{4} [A-Z\d]{4}$/)).not.toHaveText(
-    groupCode(circle.inviteCode!),
+    formatCode(circle.inviteCode!),
   );
 });
 
@@ -112,7 +112,7 @@ test('"Share code" shares a sentence, the code and the link', async ({ server, o
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toContain(
-      `Join Alder Street on Yardlight with the code ${groupCode(circle.inviteCode!)}, or open ${circle.inviteUrl}`,
+      `Join Alder Street on Yardlight with the code ${formatCode(circle.inviteCode!)}, or open ${circle.inviteUrl}`,
     );
 });
 

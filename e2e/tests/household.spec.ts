@@ -1,4 +1,4 @@
-import { groupCode } from '../../src/utils/codes';
+import { formatCode } from '../../src/utils/codes';
 import { createTestHousehold, createTestMember, type Account } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { openHousehold, pressButtons } from '../support/householdScreens';
@@ -43,7 +43,7 @@ test('deleting the household removes every member', async ({ server, openDevice 
 test('regenerating replaces the displayed invite code', async ({ server, openDevice }) => {
   const maya = await createTestHousehold(server);
   const page = await openDevice(maya);
-  const previousCode = page.getByText(groupCode(maya.household.inviteCode!));
+  const previousCode = page.getByText(formatCode(maya.household.inviteCode!));
   await openHousehold(page);
   await expect(previousCode).toBeVisible();
 
@@ -51,5 +51,5 @@ test('regenerating replaces the displayed invite code', async ({ server, openDev
 
   await expect(previousCode).toBeHidden();
   const household = await getHousehold(maya);
-  await expect(page.getByText(groupCode(household!.inviteCode!))).toBeVisible();
+  await expect(page.getByText(formatCode(household!.inviteCode!))).toBeVisible();
 });

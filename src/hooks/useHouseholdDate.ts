@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { useAppSelector } from '../redux/hooks';
 import { selectClockOffsetMs } from '../redux/selectors/connection';
-import { selectHouseholdTimeZone } from '../redux/selectors/planDetails';
+import { selectHouseholdTimeZone } from '../redux/selectors/household';
 import { SECOND_MS } from '../utils/duration';
 import { convertInstantToWallClock } from '../utils/timeZone';
 

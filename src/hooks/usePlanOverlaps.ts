@@ -1,9 +1,6 @@
 import { useMemo } from 'react';
 import { useAppSelector } from '../redux/hooks';
-import {
-  selectNeighborPlanDetails,
-  type NeighborPlanDetails,
-} from '../redux/selectors/planDetails';
+import { selectNeighborPlanDetails, type NeighborPlanDetails } from '../redux/selectors/plans';
 import { MINUTE_MS } from '../utils/duration';
 import { findNearestClearTimes, findOverlappingPlans, type PlanDraft } from '../utils/planOverlaps';
 import { useNow } from './useNow';

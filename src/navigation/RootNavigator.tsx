@@ -3,7 +3,7 @@ import { InvitationSheet } from '../components/InvitationSheet/InvitationSheet';
 import { useInvitationLinks } from '../hooks/useInvitationLinks';
 import { useAppSelector } from '../redux/hooks';
 import { selectOnboardingStep } from '../redux/selectors/onboarding';
-import { selectSessionStage } from '../redux/selectors/sessionStage';
+import { selectSessionStage } from '../redux/selectors/session';
 import { ActivityScreen } from '../screens/Activity/ActivityScreen';
 import { AddCircleScreen } from '../screens/AddCircle/AddCircleScreen';
 import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen';

@@ -5,7 +5,7 @@ import type { RootState } from '../redux/rootReducer';
 import { selectClockOffsetMs } from '../redux/selectors/connection';
 import { selectOwnDogState } from '../redux/selectors/dogStates';
 import { selectActiveDogs, selectUser } from '../redux/selectors/household';
-import { selectOwnPlanDetails, type OwnPlanDetails } from '../redux/selectors/planDetails';
+import { selectOwnPlanDetails, type OwnPlanDetails } from '../redux/selectors/plans';
 import { selectOwnWaitRequests } from '../redux/selectors/waitRequests';
 import type { Dog, WaitRequest } from '../types/api';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../utils/duration';

@@ -33,7 +33,7 @@ export function createQueueSender(
   function scheduleRetry(error: unknown) {
     failureCount += 1;
     const retryAfterMs = error instanceof ApiError ? error.retryAfterMs : 0;
-    retryTimer = setTimeout(drain, Math.max(computeBackoffMs(failureCount), retryAfterMs));
+    retryTimer = setTimeout(drainQueue, Math.max(computeBackoffMs(failureCount), retryAfterMs));
   }
 
   async function sendEntries() {
@@ -59,7 +59,7 @@ export function createQueueSender(
     }
   }
 
-  async function drain() {
+  async function drainQueue() {
     if (!activeDrain && getNextEntry()) {
       clearTimeout(retryTimer);
       activeDrain = sendEntries();
@@ -68,7 +68,7 @@ export function createQueueSender(
   }
 
   return {
-    drain,
+    drain: drainQueue,
     dispose() {
       isDisposed = true;
       clearTimeout(retryTimer);

@@ -55,7 +55,7 @@ export function createSocketClient(options: SocketClientOptions): SocketClient {
     socket.onclose = event => handleClose(connection, event.code);
     // A close event follows every error. Node's ws throws when an error has no handler.
     socket.onerror = () => {};
-    restartTimer(reconnect, CONNECT_TIMEOUT_MS);
+    restartTimer(replaceConnection, CONNECT_TIMEOUT_MS);
   }
 
   function closeConnection() {
@@ -68,7 +68,7 @@ export function createSocketClient(options: SocketClientOptions): SocketClient {
     }
   }
 
-  function reconnect() {
+  function replaceConnection() {
     const readyAt = activeConnection?.readyAt;
     if (readyAt && Date.now() - readyAt >= MIN_STABLE_DURATION_MS) {
       reconnectCount = 0;
@@ -110,10 +110,10 @@ export function createSocketClient(options: SocketClientOptions): SocketClient {
     try {
       frame = JSON.parse(data);
     } catch {
-      reconnect();
+      replaceConnection();
       return;
     }
-    restartTimer(reconnect, HEARTBEAT_TIMEOUT_MS);
+    restartTimer(replaceConnection, HEARTBEAT_TIMEOUT_MS);
     const { type, payload } = frame;
     if (type === 'ready') {
       connection.readyAt = Date.now();
@@ -130,7 +130,7 @@ export function createSocketClient(options: SocketClientOptions): SocketClient {
     if (code === UNAUTHENTICATED_CLOSE_CODE && connection.token) {
       endSession(connection);
     } else {
-      reconnect();
+      replaceConnection();
     }
   }
 

@@ -1,8 +1,14 @@
-import type { NeighborPlanDetails, OwnPlanDetails } from '../redux/selectors/planDetails';
-import { compareStarts, containsInstant, getIntersection, mergeIntervals } from './intervals';
-import { expandOccurrences, hasIntersection, type Occurrence } from './planOccurrences';
+import type { NeighborPlanDetails, OwnPlanDetails } from '../redux/selectors/plans';
+import {
+  compareStarts,
+  containsInstant,
+  getIntersection,
+  hasIntersection,
+  mergeIntervals,
+  type Interval,
+} from './intervals';
+import { expandOccurrences, type Occurrence } from './planOccurrences';
 import { layOutBlocks, type ConflictLevel, type TimelineBlock } from './timelineLayout';
-import type { Interval } from './timeZone';
 
 /** An own occurrence, and the occurrences of conflicting dogs that intersect it. */
 export interface PlanOverlap {

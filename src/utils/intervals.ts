@@ -1,4 +1,13 @@
-import type { Interval } from './timeZone';
+/** The half-open interval [startMs, endMs), in epoch milliseconds. */
+export interface Interval {
+  startMs: number;
+  endMs: number;
+}
+
+/** Intervals that only touch do not intersect. */
+export function hasIntersection(first: Interval, second: Interval): boolean {
+  return first.startMs < second.endMs && second.startMs < first.endMs;
+}
 
 /** The two intervals must intersect. */
 export function getIntersection(first: Interval, second: Interval): Interval {

@@ -1,5 +1,4 @@
-import type { Invitation } from '../redux/slices/preferencesSlice';
-import { INVITE_CODE_LENGTHS, normalizeCode } from './codes';
+import { INVITE_CODE_LENGTHS, normalizeCode, type Invitation } from './codes';
 
 const LINK_PATTERN = /\/join\/(circle|household)\/([a-z\d-]+)/i;
 

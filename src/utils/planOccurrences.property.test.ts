@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { addDays } from './calendarDate';
 import { HOUR_MS, MINUTE_MS } from './duration';
-import { expandOccurrences, hasIntersection } from './planOccurrences';
+import { hasIntersection } from './intervals';
+import { expandOccurrences } from './planOccurrences';
 import { formatTimeOfDay, MINUTES_PER_DAY } from './timeOfDay';
 import { convertWallClockToInstant } from './timeZone';
 

@@ -1,4 +1,5 @@
-import { expandOccurrences, hasIntersection } from './planOccurrences';
+import { hasIntersection } from './intervals';
+import { expandOccurrences } from './planOccurrences';
 import { getDayInterval } from './timeZone';
 
 function createTiming(overrides = {}) {

@@ -1,14 +1,9 @@
 import type { Plan } from '../types/api';
 import { addDays, isWeekday } from './calendarDate';
 import { DAY_MS, MINUTE_MS } from './duration';
-import { compareStarts } from './intervals';
+import { compareStarts, hasIntersection, type Interval } from './intervals';
 import { formatTimeOfDay, MINUTES_PER_DAY, parseTimeOfDay } from './timeOfDay';
-import {
-  convertInstantToWallClock,
-  convertWallClockToInstant,
-  getDayInterval,
-  type Interval,
-} from './timeZone';
+import { convertInstantToWallClock, convertWallClockToInstant, getDayInterval } from './timeZone';
 
 /** The fields that determine when a plan occurs. timeZone is that of the plan's household. */
 export interface PlanTiming extends Pick<Plan, 'startTime' | 'durationMin' | 'repeat' | 'date'> {
@@ -26,11 +21,6 @@ interface CalendarDay extends Interval {
   isWeekday: boolean;
   /** The first wall-clock minute with a new UTC offset, or MINUTES_PER_DAY without one. */
   clockChangeMinute: number;
-}
-
-/** Intervals that only touch do not intersect. */
-export function hasIntersection(first: Interval, second: Interval): boolean {
-  return first.startMs < second.endMs && second.startMs < first.endMs;
 }
 
 /** Intl calls are slow, so a binary search for each day replaces a conversion for each plan. */

@@ -3,8 +3,8 @@ import { createNeighborPlanDetails } from '../../test/fixtures/planDetails';
 import { NOW } from '../../test/fixtures/records';
 import { addDays } from './calendarDate';
 import { DAY_MS, MINUTE_MS } from './duration';
-import { padInterval } from './intervals';
-import { expandOccurrences, hasIntersection } from './planOccurrences';
+import { hasIntersection, padInterval } from './intervals';
+import { expandOccurrences } from './planOccurrences';
 import { findNearestClearTimes, findOverlappingPlans } from './planOverlaps';
 import { formatTimeOfDay, parseTimeOfDay } from './timeOfDay';
 

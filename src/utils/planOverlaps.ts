@@ -1,14 +1,9 @@
-import type { NeighborPlanDetails } from '../redux/selectors/planDetails';
+import type { NeighborPlanDetails } from '../redux/selectors/plans';
 import { DAY_MS, MINUTE_MS } from './duration';
-import { mergeIntervals, padInterval } from './intervals';
-import { expandOccurrences, hasIntersection, type PlanTiming } from './planOccurrences';
+import { hasIntersection, mergeIntervals, padInterval, type Interval } from './intervals';
+import { expandOccurrences, type PlanTiming } from './planOccurrences';
 import { formatTimeOfDay, MINUTES_PER_DAY, parseTimeOfDay } from './timeOfDay';
-import {
-  convertInstantToWallClock,
-  getDayInterval,
-  type Interval,
-  type WallClock,
-} from './timeZone';
+import { convertInstantToWallClock, getDayInterval, type WallClock } from './timeZone';
 
 const CLEAR_TIME_COUNT = 3;
 const CLEAR_GAP_MS = 5 * MINUTE_MS;

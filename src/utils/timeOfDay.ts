@@ -1,3 +1,5 @@
+import { padTwoDigits } from './duration';
+
 export const MINUTES_PER_DAY = 24 * 60;
 
 /** Converts HH:mm to minutes since midnight. */
@@ -7,7 +9,5 @@ export function parseTimeOfDay(time: string): number {
 
 /** Converts minutes since midnight to HH:mm, wrapping at 24:00. */
 export function formatTimeOfDay(minutes: number): string {
-  return [Math.floor(minutes / 60) % 24, minutes % 60]
-    .map(value => String(value).padStart(2, '0'))
-    .join(':');
+  return [Math.floor(minutes / 60) % 24, minutes % 60].map(padTwoDigits).join(':');
 }

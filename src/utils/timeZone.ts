@@ -1,17 +1,12 @@
 import { addDays } from './calendarDate';
 import { DAY_MS, MINUTE_MS } from './duration';
+import type { Interval } from './intervals';
 
 export interface WallClock {
   /** YYYY-MM-DD */
   date: string;
   /** HH:mm */
   time: string;
-}
-
-/** The half-open interval [startMs, endMs), in epoch milliseconds. */
-export interface Interval {
-  startMs: number;
-  endMs: number;
 }
 
 const formatters = new Map<string, Intl.DateTimeFormat>();

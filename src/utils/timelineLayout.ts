@@ -1,8 +1,13 @@
-import type { NeighborPlanDetails, OwnPlanDetails } from '../redux/selectors/planDetails';
+import type { NeighborPlanDetails, OwnPlanDetails } from '../redux/selectors/plans';
 import { MINUTE_MS } from './duration';
-import { compareStarts, getIntersection, subtractIntervals } from './intervals';
-import { hasIntersection, type Occurrence } from './planOccurrences';
-import type { Interval } from './timeZone';
+import {
+  compareStarts,
+  getIntersection,
+  hasIntersection,
+  subtractIntervals,
+  type Interval,
+} from './intervals';
+import type { Occurrence } from './planOccurrences';
 
 /** A shorter occurrence is drawn this long, which the timeline scales to a full touch target. */
 export const MIN_BLOCK_DURATION_MS = 15 * MINUTE_MS;

@@ -1,6 +1,6 @@
 import Zap from 'lucide-react-native/icons/zap';
 import { useAppSelector } from '../../redux/hooks';
-import { selectConflictLabel } from '../../redux/selectors/conflictLabel';
+import { selectConflictLabel } from '../../redux/selectors/triggerLinks';
 import { Badge } from '../Badge/Badge';
 
 /** Says why a neighbor's dog conflicts with an own dog. */

@@ -7,7 +7,7 @@ import { CIRCLE_NAME_FIELD_PROPS, HOUSEHOLD_NAME_FIELD_PROPS } from '../../const
 import { RADIUS } from '../../constants/layout';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useStyles } from '../../hooks/useTheme';
-import { groupCode, INVITE_CODE_LENGTHS, type InvitationKind } from '../../utils/codes';
+import { formatCode, INVITE_CODE_LENGTHS, type InvitationKind } from '../../utils/codes';
 import { createInviteCodeRules } from '../../utils/formRules';
 import { parseInvitation } from '../../utils/parseInvitation';
 import { RadioRow } from '../RadioRow/RadioRow';
@@ -59,7 +59,7 @@ export function GroupFields({ kind, form, onEdit, onSubmit }: GroupFieldsProps) 
     onEdit();
     const invitation = parseInvitation(getValues('code'));
     if (invitation) {
-      setValue('code', groupCode(invitation.code));
+      setValue('code', formatCode(invitation.code));
     }
   }
 

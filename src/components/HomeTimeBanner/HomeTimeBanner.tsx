@@ -2,7 +2,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useNow } from '../../hooks/useNow';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useAppSelector } from '../../redux/hooks';
-import { selectHouseholdTimeZone } from '../../redux/selectors/planDetails';
+import { selectHouseholdTimeZone } from '../../redux/selectors/household';
 import { HOUR_MS } from '../../utils/duration';
 import { formatTimeZone } from '../../utils/planText';
 import { getOffsetMs } from '../../utils/timeZone';

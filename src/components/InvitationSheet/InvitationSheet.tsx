@@ -7,7 +7,7 @@ import { selectCircles } from '../../redux/selectors/circles';
 import { selectHousehold } from '../../redux/selectors/household';
 import { selectPendingInvitation } from '../../redux/selectors/preferences';
 import { circleSelected, invitationCleared } from '../../redux/slices/preferencesSlice';
-import { groupCode } from '../../utils/codes';
+import { formatCode } from '../../utils/codes';
 import { Button } from '../Button/Button';
 import { ErrorBanner } from '../ErrorBanner/ErrorBanner';
 import { PinPrivacyRow } from '../HomePinPicker/PinPrivacyRow';
@@ -65,7 +65,7 @@ function CircleInvitationSheet({ code, householdName, onClose }: InvitationProps
   return (
     <Sheet
       title="Join this circle?"
-      message={`Your invitation’s code is ${groupCode(code)}.`}
+      message={`Your invitation’s code is ${formatCode(code)}.`}
       onClose={onClose}
       footer={
         <>
@@ -98,7 +98,7 @@ function HouseholdInvitationSheet({ code, householdName, onClose }: InvitationPr
   return (
     <Sheet
       title="You already have a household"
-      message={`You can be in one household at a time, and yours is ${householdName}. To move to another, leave it first, then enter the code ${groupCode(code)}.`}
+      message={`You can be in one household at a time, and yours is ${householdName}. To move to another, leave it first, then enter the code ${formatCode(code)}.`}
       onClose={onClose}
       footer={
         <>

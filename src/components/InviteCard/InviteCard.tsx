@@ -6,7 +6,7 @@ import type { ThemeColors } from '../../constants/colors';
 import { CARD_PADDING, RADIUS } from '../../constants/layout';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useStyles } from '../../hooks/useTheme';
-import { groupCode, type InvitationKind } from '../../utils/codes';
+import { formatCode, type InvitationKind } from '../../utils/codes';
 import { Button } from '../Button/Button';
 import { IconButton } from '../IconButton/IconButton';
 import { Sheet } from '../Sheet/Sheet';
@@ -36,8 +36,8 @@ export function InviteCard({ kind, group: { name, inviteCode, inviteUrl } }: Inv
   if (!inviteCode || !inviteUrl) {
     return null;
   }
-  const groupedCode = groupCode(inviteCode);
-  const invitation = `${formatInvitationSentence(kind, name)} with the code ${groupedCode}, or open ${inviteUrl}`;
+  const formattedCode = formatCode(inviteCode);
+  const invitation = `${formatInvitationSentence(kind, name)} with the code ${formattedCode}, or open ${inviteUrl}`;
   const closeQrCode = () => setIsQrCodeOpen(false);
 
   return (
@@ -47,7 +47,7 @@ export function InviteCard({ kind, group: { name, inviteCode, inviteUrl } }: Inv
           {TITLES[kind]}
         </Text>
         <Text selectable variant="heading" color="onPrimaryContainer" style={styles.code}>
-          {groupedCode}
+          {formattedCode}
         </Text>
       </View>
       <View style={styles.buttons}>
@@ -74,7 +74,7 @@ export function InviteCard({ kind, group: { name, inviteCode, inviteUrl } }: Inv
           <QrCodeImage value={inviteUrl} size={240} quietZone={28} />
         </View>
         <Text selectable variant="title" align="center" style={styles.code}>
-          {groupedCode}
+          {formattedCode}
         </Text>
       </Sheet>
     </View>

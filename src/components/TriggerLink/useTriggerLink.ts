@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useBackgroundWrite } from '../../hooks/useBackgroundWrite';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useAppSelector } from '../../redux/hooks';
-import { selectTriggerLink } from '../../redux/selectors/circleMembers';
+import { selectTriggerLink } from '../../redux/selectors/triggerLinks';
 import { generateId } from '../../utils/id';
 
 interface TriggerLinkController {

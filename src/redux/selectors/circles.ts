@@ -4,6 +4,7 @@ import { compareDistanceBands, isInRange } from '../../utils/distanceBand';
 import { shareResults } from '../../utils/structuralSharing';
 import type { RootState } from '../rootReducer';
 import { EMPTY_ARRAY } from './empty';
+import { selectHouseholdId } from './household';
 
 export interface NeighborDogDetails extends NeighborDog {
   householdId: string;
@@ -49,3 +50,15 @@ export const selectNeighborDogsById = createSelector(
 
 export const selectHasNeighborDogInRange = (state: RootState) =>
   selectNeighborDogs(state).some(dog => isInRange(dog.distanceBand));
+
+export const selectIsOrganizer = (state: RootState, circle: Circle) =>
+  circle.organizerHouseholdId === selectHouseholdId(state);
+
+/** The circle's other households, sorted by distance band, then name. */
+export const selectCircleNeighbors = createSelector(
+  [selectNeighbors, (_state: RootState, circle: Circle) => circle.householdIds],
+  (neighbors, householdIds) => neighbors.filter(({ id }) => householdIds.includes(id)),
+);
+
+export const selectHasNeighborInRange = (state: RootState) =>
+  selectNeighbors(state).some(neighbor => isInRange(neighbor.distanceBand));

@@ -3,8 +3,7 @@ import type { Conflict } from '../../types/api';
 import { shareResults } from '../../utils/structuralSharing';
 import type { RootState } from '../rootReducer';
 import { selectNeighborDogsById } from './circles';
-import { findConflicts, selectNearbyDogs } from './dogStates';
-import { selectInsideDogs } from './ownDogs';
+import { findConflicts, selectInsideDogs, selectNearbyDogs } from './dogStates';
 import { selectConflictPrompt } from './queue';
 
 /** The prompt's dogs that are still inside: another member can let one out meanwhile. */

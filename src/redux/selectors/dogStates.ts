@@ -76,3 +76,21 @@ export const selectConflicts = createSelector(
   [selectNearbyDogs, (_state: RootState, dogIds: string[]) => dogIds.join(',')],
   shareResults((nearbyDogs, joinedDogIds) => findConflicts(nearbyDogs, joinedDogIds.split(','))),
 );
+
+function createOwnDogsSelector(state: DogState['state']) {
+  return createSelector(
+    [selectActiveDogs, selectOwnDogStates],
+    shareResults((dogs, dogStates) => dogs.filter(dog => dogStates[dog.id]?.state === state)),
+  );
+}
+
+export const selectInsideDogs = createOwnDogsSelector('inside');
+
+export const selectOutDogs = createOwnDogsSelector('out');
+
+/** An opaque value that changes when the server starts or ends an outing of an own dog. */
+export const selectOutingsVersion = createSelector(
+  [selectActiveDogs, selectServerDogStates],
+  (dogs, dogStates) =>
+    dogs.map(({ id }) => `${dogStates[id]?.state} ${dogStates[id]?.stateChangedAt}`).join(),
+);

@@ -26,3 +26,12 @@ export const selectDog = (state: RootState, dogId: string) =>
 
 export const selectTriggerLinks = (state: RootState): TriggerLink[] =>
   state.snapshot.profiles?.triggerLinks ?? EMPTY_ARRAY;
+
+/** The members except the user, longest-standing first. */
+export const selectOtherMembers = createSelector([selectMembers, selectUserId], (members, userId) =>
+  members.filter(member => member.userId !== userId),
+);
+
+/** The zone of the own plans, wherever the device is. UTC while there is no household. */
+export const selectHouseholdTimeZone = (state: RootState) =>
+  selectHousehold(state)?.timeZone ?? 'UTC';

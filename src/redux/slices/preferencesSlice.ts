@@ -1,15 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Message } from '../../types/api';
-import type { InvitationKind } from '../../utils/codes';
+import type { Invitation } from '../../utils/codes';
 import { stateRestored } from '../storedState';
 import { syncSucceeded } from './connectionSlice';
 
 export type Appearance = 'system' | 'light' | 'dark';
-
-export interface Invitation {
-  kind: InvitationKind;
-  code: string;
-}
 
 export type ReadMarker = Pick<Message, 'id' | 'createdAt'>;
 

@@ -8,12 +8,14 @@ import { OfflineBanner } from '../../components/OfflineBanner/OfflineBanner';
 import { Screen } from '../../components/Screen/Screen';
 import { useScreenContentStyle } from '../../components/Screen/useScreenContentStyle';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl/SyncRefreshControl';
+import { useActivity } from '../../hooks/useActivity';
 import { useNow } from '../../hooks/useNow';
 import { usePagedList } from '../../hooks/usePagedList';
+import { useReloadOnOutingChange } from '../../hooks/useReloadOnOutingChange';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../redux/hooks';
-import { selectHouseholdTimeZone } from '../../redux/selectors/planDetails';
+import { selectHouseholdTimeZone } from '../../redux/selectors/household';
 import { groupOutingsByDay } from '../../utils/activity';
 import { MINUTE_MS } from '../../utils/duration';
 import { convertInstantToWallClock } from '../../utils/timeZone';
@@ -23,8 +25,6 @@ import { HistoryDay } from './components/HistoryDay';
 import { HistoryFooter } from './components/HistoryFooter';
 import { SuggestionCard } from './components/SuggestionCard';
 import { WeekCard } from './components/WeekCard';
-import { useActivity } from './useActivity';
-import { useReloadOnOutingChange } from './useReloadOnOutingChange';
 
 export function ActivityScreen({ navigation }: RootScreenProps<'Activity'>) {
   const { api } = useRuntime();

@@ -5,7 +5,7 @@ import { SyncRefreshControl } from '../../components/SyncRefreshControl/SyncRefr
 import { useAppSelector } from '../../redux/hooks';
 import { selectCircles } from '../../redux/selectors/circles';
 import { selectActiveDogs } from '../../redux/selectors/household';
-import { ActivitySummaryCard } from '../Activity/components/ActivitySummaryCard';
+import { ActivitySummaryCard } from './components/ActivitySummaryCard';
 import { ConflictSheet } from './components/ConflictSheet';
 import { DogCard } from './components/DogCard';
 import { SecondaryLetOutButton } from './components/GroupButtons';

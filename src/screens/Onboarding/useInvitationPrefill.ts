@@ -3,7 +3,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import type { GroupFormValues } from '../../components/GroupForm/useGroupForm';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPendingInvitation } from '../../redux/selectors/preferences';
-import { groupCode, type InvitationKind } from '../../utils/codes';
+import { formatCode, type InvitationKind } from '../../utils/codes';
 
 /** Fills in the code of a pending invitation of this kind, and returns whether there is one. */
 export function useInvitationPrefill(
@@ -15,7 +15,7 @@ export function useInvitationPrefill(
 
   useEffect(() => {
     if (invitation) {
-      setValue('code', groupCode(invitation.code));
+      setValue('code', formatCode(invitation.code));
       setValue('mode', 'join');
     }
   }, [invitation, setValue]);

@@ -3,8 +3,7 @@ import { StackHeader } from '../../components/Header/StackHeader';
 import { Screen } from '../../components/Screen/Screen';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../redux/hooks';
-import { selectIsOrganizer } from '../../redux/selectors/circleMembers';
-import { selectCircle } from '../../redux/selectors/circles';
+import { selectCircle, selectIsOrganizer } from '../../redux/selectors/circles';
 import { ReportList } from './components/ReportList';
 
 export function ReportsScreen({ navigation, route }: RootScreenProps<'Reports'>) {

@@ -1,5 +1,5 @@
+import type { Interval } from '../../utils/intervals';
 import { MIN_BLOCK_DURATION_MS } from '../../utils/timelineLayout';
-import type { Interval } from '../../utils/timeZone';
 
 export const GUTTER_WIDTH = 60;
 /** Two lines of text at this scale fill the shortest block. */

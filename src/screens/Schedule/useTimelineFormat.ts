@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useAppSelector } from '../../redux/hooks';
-import { selectHouseholdTimeZone } from '../../redux/selectors/planDetails';
+import { selectHouseholdTimeZone } from '../../redux/selectors/household';
+import type { Interval } from '../../utils/intervals';
 import { formatTimeRange } from '../../utils/planText';
 import { formatWallClockTime } from '../../utils/timeFormat';
-import { convertInstantToWallClock, type Interval } from '../../utils/timeZone';
+import { convertInstantToWallClock } from '../../utils/timeZone';
 
 /** Returns formatters for the household's time zone and the phone's 12 or 24 hour setting. */
 export function useTimelineFormat() {

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useAppSelector } from '../../redux/hooks';
 import { selectClockOffsetMs } from '../../redux/selectors/connection';
 import { getOpeningInstant, type DaySchedule } from '../../utils/daySchedule';
-import type { Interval } from '../../utils/timeZone';
+import type { Interval } from '../../utils/intervals';
 import { getVerticalOffset, POINTS_PER_MS } from './timelineScale';
 
 /** The space above an instant that is scrolled to. */

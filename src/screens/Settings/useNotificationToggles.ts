@@ -17,7 +17,7 @@ export function useNotificationToggles(user: User) {
   const { runWrite, errorMessage } = useBackgroundWrite(FAILURE_TEXT);
   const [pendingChanges, setPendingChanges] = useState<ToggleChange[]>([]);
   // Concurrent requests could reach the server out of order.
-  const [executeSerially] = useState(createSerialExecutor);
+  const [runSerially] = useState(createSerialExecutor);
 
   function isToggleEnabled(toggle: NotificationToggle): boolean {
     const latestChange = pendingChanges.filter(change => change.toggle === toggle).at(-1);
@@ -28,7 +28,7 @@ export function useNotificationToggles(user: User) {
     const change = { toggle, isEnabled };
     setPendingChanges(changes => [...changes, change]);
     await runWrite(api =>
-      executeSerially(async () => {
+      runSerially(async () => {
         await api.updateUser({ [toggle]: isEnabled });
       }),
     );

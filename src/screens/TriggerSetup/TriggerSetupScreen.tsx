@@ -7,8 +7,8 @@ import { Screen } from '../../components/Screen/Screen';
 import { TextLink } from '../../components/TextLink/TextLink';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../redux/hooks';
-import { selectTriggerCandidates } from '../../redux/selectors/circleMembers';
 import { selectActiveDogs } from '../../redux/selectors/household';
+import { selectTriggerCandidates } from '../../redux/selectors/triggerLinks';
 import { RANGE_LABEL } from '../../utils/distanceBand';
 import { CandidateList } from './components/CandidateList';
 

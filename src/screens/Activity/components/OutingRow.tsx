@@ -6,8 +6,11 @@ import { Row } from '../../../components/Row/Row';
 import { useFormatTime } from '../../../hooks/useFormatTime';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectDog, selectMembers } from '../../../redux/selectors/household';
-import { selectHouseholdTimeZone } from '../../../redux/selectors/planDetails';
+import {
+  selectDog,
+  selectHouseholdTimeZone,
+  selectMembers,
+} from '../../../redux/selectors/household';
 import type { Outing } from '../../../types/api';
 import { formatOutingDuration } from '../../../utils/activity';
 import { convertInstantToWallClock } from '../../../utils/timeZone';

@@ -10,7 +10,7 @@ import { OfflineBanner } from '../../../components/OfflineBanner/OfflineBanner';
 import { MAX_HOUSEHOLDS_PER_CIRCLE } from '../../../constants/limits';
 import { useStyles } from '../../../hooks/useTheme';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectIsOrganizer } from '../../../redux/selectors/circleMembers';
+import { selectIsOrganizer } from '../../../redux/selectors/circles';
 import { selectIsAdmin } from '../../../redux/selectors/household';
 import type { Circle, Neighbor } from '../../../types/api';
 import { isInRange, RANGE_LABEL } from '../../../utils/distanceBand';

@@ -8,8 +8,7 @@ import { useScreenContentStyle } from '../../../components/Screen/useScreenConte
 import { SyncRefreshControl } from '../../../components/SyncRefreshControl/SyncRefreshControl';
 import { useStyles } from '../../../hooks/useTheme';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectCircleNeighbors } from '../../../redux/selectors/circleMembers';
-import { selectNeighborDogsById } from '../../../redux/selectors/circles';
+import { selectCircleNeighbors, selectNeighborDogsById } from '../../../redux/selectors/circles';
 import type { Circle } from '../../../types/api';
 import { formatCount } from '../../../utils/text';
 import { createStyles } from '../CircleScreen.styles';

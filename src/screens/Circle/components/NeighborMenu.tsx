@@ -3,7 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet/MenuSheet';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectIsOrganizer } from '../../../redux/selectors/circleMembers';
+import { selectIsOrganizer } from '../../../redux/selectors/circles';
 import type { Circle, Neighbor } from '../../../types/api';
 import { createRemovalConfirmation } from '../confirmations';
 

@@ -4,8 +4,8 @@ import House from 'lucide-react-native/icons/house';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { Button, type ButtonProps } from '../../../components/Button/Button';
 import { bringDogsIn, startWaiting } from '../../../redux/thunks/stateChanges';
-import { useDispatchPress } from '../hooks/useDispatchPress';
 import type { Advice } from '../status/advice';
+import { useDispatchPress } from '../useDispatchPress';
 
 export function AdviceButton({ advice }: { advice: Advice }) {
   const navigation = useNavigation();

@@ -16,11 +16,11 @@ import {
   waitForConflicts,
 } from '../../../redux/thunks/stateChanges';
 import type { Conflict } from '../../../types/api';
-import { useAskHousehold } from '../hooks/useAskHousehold';
-import { useDispatchPress } from '../hooks/useDispatchPress';
-import { useTimedSelector } from '../hooks/useTimedSelector';
 import { describePrompt } from '../status/describePrompt';
 import { selectPromptStatus } from '../status/selectors';
+import { useAskHousehold } from '../useAskHousehold';
+import { useDispatchPress } from '../useDispatchPress';
+import { useTimedSelector } from '../useTimedSelector';
 import { ExpandableListCard } from './ExpandableListCard';
 import { NearbyDogRow } from './NearbyDogRow';
 

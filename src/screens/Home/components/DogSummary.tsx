@@ -8,7 +8,7 @@ import type { RootState } from '../../../redux/rootReducer';
 import { selectClockOffsetMs, selectIsOffline } from '../../../redux/selectors/connection';
 import { selectQueueEntries } from '../../../redux/selectors/queue';
 import type { Dog } from '../../../types/api';
-import { useTimedSelector } from '../hooks/useTimedSelector';
+import { useTimedSelector } from '../useTimedSelector';
 
 /** A response within this time shows no marker, which would only flash. */
 const PENDING_DELAY_MS = 1_000;

@@ -5,12 +5,12 @@ import { Button, type ButtonProps } from '../../../components/Button/Button';
 import { ButtonRow } from '../../../components/ButtonRow/ButtonRow';
 import { useAppSelector } from '../../../redux/hooks';
 import type { RootState } from '../../../redux/rootReducer';
+import { selectInsideDogs, selectOutDogs } from '../../../redux/selectors/dogStates';
 import { selectActiveDogs } from '../../../redux/selectors/household';
-import { selectInsideDogs, selectOutDogs } from '../../../redux/selectors/ownDogs';
 import { bringDogsIn, letDogsOut } from '../../../redux/thunks/stateChanges';
-import { useDispatchPress } from '../hooks/useDispatchPress';
-import { useTimedSelector } from '../hooks/useTimedSelector';
 import { selectAdvice } from '../status/selectors';
+import { useDispatchPress } from '../useDispatchPress';
+import { useTimedSelector } from '../useTimedSelector';
 import { AdviceButton } from './AdviceButton';
 
 const selectQuantifier = (state: RootState) =>

@@ -4,7 +4,7 @@ import { TabHeader } from '../../../components/Header/TabHeader';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectUser } from '../../../redux/selectors/household';
 import { getGreeting } from '../../../utils/greeting';
-import { useTimedSelector } from '../hooks/useTimedSelector';
+import { useTimedSelector } from '../useTimedSelector';
 
 export function HomeHeader() {
   const greeting = useTimedSelector((_state, now) => getGreeting(now));

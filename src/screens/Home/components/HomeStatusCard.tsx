@@ -13,10 +13,10 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { StatusCard } from '../../../components/StatusCard/StatusCard';
 import type { Tone } from '../../../constants/colors';
 import { useFormatTime } from '../../../hooks/useFormatTime';
-import { useTimedSelector } from '../hooks/useTimedSelector';
 import type { Status } from '../status/deriveStatus';
 import { describeStatus } from '../status/describeStatus';
 import { selectStatus, selectWaits } from '../status/selectors';
+import { useTimedSelector } from '../useTimedSelector';
 import { GroupButtons } from './GroupButtons';
 import { WaitButtons } from './WaitButtons';
 

@@ -7,9 +7,9 @@ import { GAP } from '../../../constants/layout';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { letDogsOut } from '../../../redux/thunks/stateChanges';
 import type { Dog, DogState } from '../../../types/api';
-import { useDispatchPress } from '../hooks/useDispatchPress';
-import { useTimedSelector } from '../hooks/useTimedSelector';
 import { selectWaits } from '../status/selectors';
+import { useDispatchPress } from '../useDispatchPress';
+import { useTimedSelector } from '../useTimedSelector';
 import { DogSummary } from './DogSummary';
 
 export function InsideDogContent({ dog, dogState }: { dog: Dog; dogState: DogState }) {

@@ -8,10 +8,10 @@ import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
 import { Text } from '../../../components/Text/Text';
 import { useLastUpdatedTime } from '../../../hooks/useLastUpdatedTime';
 import { useAppSelector } from '../../../redux/hooks';
+import { selectHasNeighborInRange } from '../../../redux/selectors/circles';
 import { selectIsOffline } from '../../../redux/selectors/connection';
 import { selectNearbyDogs, type NearbyDog } from '../../../redux/selectors/dogStates';
 import { RANGE_LABEL } from '../../../utils/distanceBand';
-import { selectHasNeighborInRange } from '../status/selectors';
 import { ExpandableListCard } from './ExpandableListCard';
 import { NearbyDogRow } from './NearbyDogRow';
 

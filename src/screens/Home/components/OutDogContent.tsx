@@ -15,7 +15,7 @@ import { selectUserId } from '../../../redux/selectors/session';
 import { bringDogsIn, extendOutings } from '../../../redux/thunks/stateChanges';
 import type { Dog, DogState } from '../../../types/api';
 import { formatTimer, SECOND_MS } from '../../../utils/duration';
-import { useDispatchPress } from '../hooks/useDispatchPress';
+import { useDispatchPress } from '../useDispatchPress';
 import { AutoReturnRing } from './AutoReturnRing';
 import { DogSummary } from './DogSummary';
 

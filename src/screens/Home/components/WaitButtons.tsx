@@ -1,9 +1,9 @@
 import { Button } from '../../../components/Button/Button';
 import { ButtonRow } from '../../../components/ButtonRow/ButtonRow';
 import { letDogsOut, stopWaiting } from '../../../redux/thunks/stateChanges';
-import { useAskHousehold } from '../hooks/useAskHousehold';
-import { useDispatchPress } from '../hooks/useDispatchPress';
 import { listAwaitedDogs, type Wait } from '../status/waitQueue';
+import { useAskHousehold } from '../useAskHousehold';
+import { useDispatchPress } from '../useDispatchPress';
 
 const getDogIds = (waits: Wait[]) => waits.map(wait => wait.dog.id);
 

@@ -17,7 +17,7 @@ const nearbyRex = { ...rex, ...createConflict() };
 const clearRequest = createWaitRequest({ blockingDogIds: [] });
 const lunaTurn = { ...clearRequest, dogId: 'luna', turnEndsAt: getInstant(2) };
 
-function deriveWith(overrides) {
+function deriveTestStatus(overrides) {
   const input = {
     connectionStatus: 'online',
     lastSyncedAt: NOW,
@@ -56,7 +56,7 @@ describe('priority', () => {
   test.each(causes)('$kind precedes every later status', cause => {
     const activeCauses = causes.slice(causes.indexOf(cause));
 
-    const status = deriveWith({
+    const status = deriveTestStatus({
       insideDogs: [biscuit, pip],
       outDogs: [olive],
       nearbyDogs: activeCauses.flatMap(({ nearbyDogs = [] }) => nearbyDogs),
@@ -68,25 +68,27 @@ describe('priority', () => {
   });
 
   test.each(['updating', 'offline'])('%s precedes an own turn', connectionStatus => {
-    expect(deriveWith({ connectionStatus, waitRequests: [clearRequest] }).kind).toBe(
+    expect(deriveTestStatus({ connectionStatus, waitRequests: [clearRequest] }).kind).toBe(
       connectionStatus,
     );
   });
 });
 
 test('is not clear without a neighbor in range', () => {
-  expect(deriveWith({ hasNeighborInRange: false }).kind).toBe('noNeighborInRange');
+  expect(deriveTestStatus({ hasNeighborInRange: false }).kind).toBe('noNeighborInRange');
 });
 
 describe('a conflict in the other direction only', () => {
   const nearbyDogs = [{ ...nearbyRex, conflictingDogIds: [] }];
 
   test('leaves an inside dog clear', () => {
-    expect(deriveWith({ nearbyDogs }).kind).toBe('clear');
+    expect(deriveTestStatus({ nearbyDogs }).kind).toBe('clear');
   });
 
   test('is a reverse overlap for a dog that is out', () => {
-    expect(deriveWith({ nearbyDogs, insideDogs: [], outDogs: [biscuit, olive] })).toMatchObject({
+    expect(
+      deriveTestStatus({ nearbyDogs, insideDogs: [], outDogs: [biscuit, olive] }),
+    ).toMatchObject({
       kind: 'reverseOverlap',
       ownDogs: [biscuit],
     });
@@ -97,35 +99,35 @@ describe('wait queue', () => {
   test('ignores an own request at expiresAt', () => {
     const waitRequests = [createWaitRequest({ expiresAt: getInstant() })];
 
-    expect(deriveWith({ waitRequests, nearbyDogs: [nearbyRex] }).kind).toBe('conflict');
+    expect(deriveTestStatus({ waitRequests, nearbyDogs: [nearbyRex] }).kind).toBe('conflict');
   });
 
   test('gives a waiting neighbor the turn after a bring-in that has not synced', () => {
     const waitRequests = [createWaitRequest({ dogId: 'rex', blockingDogIds: ['biscuit'] })];
 
-    expect(deriveWith({ waitRequests }).kind).toBe('neighborTurn');
+    expect(deriveTestStatus({ waitRequests }).kind).toBe('neighborTurn');
   });
 
   test('shows a neighbor with the turn as waiting after a let-out that has not synced', () => {
     const input = { waitRequests: [lunaTurn], insideDogs: [olive], outDogs: [biscuit] };
 
-    expect(deriveWith(input).kind).toBe('neighborWaiting');
+    expect(deriveTestStatus(input).kind).toBe('neighborWaiting');
   });
 
   test("ignores a neighbor's turn at turnEndsAt", () => {
-    expect(deriveWith({ waitRequests: [{ ...lunaTurn, turnEndsAt: getInstant() }] }).kind).toBe(
-      'clear',
-    );
+    expect(
+      deriveTestStatus({ waitRequests: [{ ...lunaTurn, turnEndsAt: getInstant() }] }).kind,
+    ).toBe('clear');
   });
 
   test('ignores the turn of a dog without a conflict', () => {
-    expect(deriveWith({ waitRequests: [lunaTurn], insideDogs: [olive] }).kind).toBe('clear');
+    expect(deriveTestStatus({ waitRequests: [lunaTurn], insideDogs: [olive] }).kind).toBe('clear');
   });
 
   test('keeps waiting behind a preceding dog when no dog is out', () => {
     const waitRequests = [lunaTurn, { ...clearRequest, precedingDogIds: ['luna'] }];
 
-    expect(deriveWith({ waitRequests })).toMatchObject({
+    expect(deriveTestStatus({ waitRequests })).toMatchObject({
       kind: 'waiting',
       precedingDogs: [luna],
     });
@@ -142,7 +144,7 @@ test.each([
 ])('a plan in %i min gives %s, with the plan: %s', (offsetMin, kind, hasPlan) => {
   const plan = { dog: rex, startMs: NOW + offsetMin * MINUTE_MS };
 
-  expect(deriveWith({ planStarts: [plan] })).toMatchObject({
+  expect(deriveTestStatus({ planStarts: [plan] })).toMatchObject({
     kind,
     plan: hasPlan ? plan : undefined,
   });

@@ -1,18 +1,24 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../../../redux/rootReducer';
-import { selectNeighborDogsById, selectNeighbors } from '../../../redux/selectors/circles';
+import {
+  selectHasNeighborInRange,
+  selectNeighborDogsById,
+  selectNeighbors,
+} from '../../../redux/selectors/circles';
 import {
   selectPromptBlockedDogs,
   selectPromptConflicts,
   selectPromptDogs,
 } from '../../../redux/selectors/conflictPrompt';
 import { selectConnectionStatus, selectLastSyncedAt } from '../../../redux/selectors/connection';
-import { selectNearbyDogs } from '../../../redux/selectors/dogStates';
-import { selectInsideDogs, selectOutDogs } from '../../../redux/selectors/ownDogs';
-import { selectNeighborPlanDetails } from '../../../redux/selectors/planDetails';
+import {
+  selectInsideDogs,
+  selectNearbyDogs,
+  selectOutDogs,
+} from '../../../redux/selectors/dogStates';
+import { selectNeighborPlanDetails } from '../../../redux/selectors/plans';
 import { selectConflictPrompt } from '../../../redux/selectors/queue';
 import { selectWaitRequests } from '../../../redux/selectors/waitRequests';
-import { isInRange } from '../../../utils/distanceBand';
 import { HOUR_MS } from '../../../utils/duration';
 import { expandOccurrences } from '../../../utils/planOccurrences';
 import { shareResults } from '../../../utils/structuralSharing';
@@ -40,9 +46,6 @@ const selectPlanStarts = createSelector(
   // The default cache would keep an entry for each value of now.
   { argsMemoize: lruMemoize, memoize: lruMemoize },
 );
-
-export const selectHasNeighborInRange = (state: RootState) =>
-  selectNeighbors(state).some(neighbor => isInRange(neighbor.distanceBand));
 
 function selectWaitQueue(state: RootState): WaitQueue {
   return {

@@ -5,7 +5,7 @@ import { getConfirmSheetProps } from '../../../components/ConfirmSheet/ConfirmSh
 import { Row } from '../../../components/Row/Row';
 import { Sheet } from '../../../components/Sheet/Sheet';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectOtherMembers } from '../../../redux/selectors/members';
+import { selectOtherMembers } from '../../../redux/selectors/household';
 import { selectUserId } from '../../../redux/selectors/session';
 import type { Household } from '../../../types/api';
 import { AdminCandidateList } from './AdminCandidateList';

@@ -4,7 +4,7 @@ import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet/MenuSheet';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectIsOrganizer } from '../../../redux/selectors/circleMembers';
+import { selectIsOrganizer } from '../../../redux/selectors/circles';
 import { selectHouseholdId } from '../../../redux/selectors/household';
 import { selectReplyRecipientId } from '../../../redux/selectors/messages';
 import { selectUserId } from '../../../redux/selectors/session';

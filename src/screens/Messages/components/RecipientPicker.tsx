@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text/Text';
 import { Touchable } from '../../../components/Touchable/Touchable';
 import { useStyles } from '../../../hooks/useTheme';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectCircleNeighbors } from '../../../redux/selectors/circleMembers';
+import { selectCircleNeighbors } from '../../../redux/selectors/circles';
 import type { Circle } from '../../../types/api';
 import { joinNames } from '../../../utils/text';
 import { createStyles } from '../MessagesScreen.styles';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { DatePickerSheet } from '../../../components/DatePicker/DatePickerSheet';
 import { TabHeader } from '../../../components/Header/TabHeader';
 import { HomeTimeBanner } from '../../../components/HomeTimeBanner/HomeTimeBanner';
@@ -12,30 +12,15 @@ import { SyncRefreshControl } from '../../../components/SyncRefreshControl/SyncR
 import { useHouseholdDate } from '../../../hooks/useHouseholdDate';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectActiveDogs } from '../../../redux/selectors/household';
-import {
-  selectHouseholdTimeZone,
-  selectNeighborPlanDetails,
-  selectOwnPlanDetails,
-} from '../../../redux/selectors/planDetails';
 import { formatLongDate } from '../../../utils/calendarDate';
-import { buildDaySchedule, listBlocks } from '../../../utils/daySchedule';
+import { listBlocks } from '../../../utils/daySchedule';
 import { isNeighborEntry, type TimelineBlock } from '../../../utils/timelineLayout';
-import { getDayInterval } from '../../../utils/timeZone';
+import { useDaySchedule } from '../useDaySchedule';
 import { BlockSheet } from './BlockSheet';
 import { EmptyDay } from './EmptyDay';
 import { OverlapBanner } from './OverlapBanner';
 import { Timeline } from './Timeline';
 import { WeekStrip } from './WeekStrip';
-
-function useDaySchedule(date: string) {
-  const timeZone = useAppSelector(selectHouseholdTimeZone);
-  const ownPlans = useAppSelector(selectOwnPlanDetails);
-  const neighborPlans = useAppSelector(selectNeighborPlanDetails);
-  return useMemo(
-    () => buildDaySchedule(ownPlans, neighborPlans, getDayInterval(date, timeZone)),
-    [ownPlans, neighborPlans, date, timeZone],
-  );
-}
 
 export function DayView() {
   const navigation = useNavigation();

@@ -10,7 +10,7 @@ import { showToast } from '../../../components/Toast/showToast';
 import { usePlanOverlaps } from '../../../hooks/usePlanOverlaps';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useWrite } from '../../../hooks/useWrite';
-import type { OwnPlanDetails } from '../../../redux/selectors/planDetails';
+import type { OwnPlanDetails } from '../../../redux/selectors/plans';
 import { describeTiming } from '../../../utils/planText';
 import { formatWallClockTime } from '../../../utils/timeFormat';
 

@@ -2,7 +2,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { Banner } from '../../../components/Banner/Banner';
 import { useNow } from '../../../hooks/useNow';
-import type { OwnPlanDetails } from '../../../redux/selectors/planDetails';
+import type { OwnPlanDetails } from '../../../redux/selectors/plans';
 import { listAvoidableOverlaps, type PlanOverlap } from '../../../utils/daySchedule';
 import { MINUTE_MS } from '../../../utils/duration';
 import { summarizeDogNames } from '../../../utils/planText';

@@ -3,9 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../../hooks/useTheme';
 import { HOUR_MS } from '../../../utils/duration';
-import { padInterval, splitInterval } from '../../../utils/intervals';
-import { hasIntersection } from '../../../utils/planOccurrences';
-import type { Interval } from '../../../utils/timeZone';
+import {
+  hasIntersection,
+  padInterval,
+  splitInterval,
+  type Interval,
+} from '../../../utils/intervals';
 import { getFrame } from '../timelineScale';
 
 const STRIPE_SPACING = 16;

@@ -6,6 +6,7 @@ import { Touchable } from '../../../components/Touchable/Touchable';
 import type { ColorName } from '../../../constants/colors';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useTheme } from '../../../hooks/useTheme';
+import type { Interval } from '../../../utils/intervals';
 import { listPlannedDogs, summarizeDogNames } from '../../../utils/planText';
 import {
   getPlannedInterval,
@@ -13,7 +14,6 @@ import {
   type ConflictLevel,
   type TimelineBlock,
 } from '../../../utils/timelineLayout';
-import type { Interval } from '../../../utils/timeZone';
 import { getBlockFrame, MAX_TIMELINE_FONT_SCALE } from '../timelineScale';
 import { useTimelineFormat } from '../useTimelineFormat';
 import { BlockAvatars } from './BlockAvatars';

@@ -6,8 +6,7 @@ import { RADIUS } from '../../../constants/layout';
 import { useNow } from '../../../hooks/useNow';
 import { useStyles } from '../../../hooks/useTheme';
 import { MINUTE_MS, SECOND_MS } from '../../../utils/duration';
-import { containsInstant } from '../../../utils/intervals';
-import type { Interval } from '../../../utils/timeZone';
+import { containsInstant, type Interval } from '../../../utils/intervals';
 import { getVerticalOffset, GUTTER_WIDTH, MAX_TIMELINE_FONT_SCALE } from '../timelineScale';
 import { useTimelineFormat } from '../useTimelineFormat';
 

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Interval } from '../../../utils/intervals';
 import type { TimelineBlock } from '../../../utils/timelineLayout';
-import type { Interval } from '../../../utils/timeZone';
 import { PlanBlock } from './PlanBlock';
 
 interface TimelineColumnProps {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet/ConfirmSheet';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectOtherMembers } from '../../../redux/selectors/members';
+import { selectOtherMembers } from '../../../redux/selectors/household';
 import { deleteAccount } from '../../../redux/thunks/session';
 import { describeHouseholdAfterDeletion } from '../../../utils/membership';
 

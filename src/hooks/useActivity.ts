@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useRuntime } from '../../hooks/useRuntime';
-import { getErrorMessage } from '../../services/errorMessages';
-import type { Activity } from '../../types/api';
+import { getErrorMessage } from '../services/errorMessages';
+import type { Activity } from '../types/api';
 import { useReloadOnOutingChange } from './useReloadOnOutingChange';
+import { useRuntime } from './useRuntime';
 
 interface ActivityResult {
   /** The last summary that loaded. A failed reload keeps it. */

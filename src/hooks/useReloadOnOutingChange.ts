@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { useAppSelector } from '../../redux/hooks';
-import { selectIsOnline } from '../../redux/selectors/connection';
-import { selectOutingsVersion } from '../../redux/selectors/outings';
+import { useAppSelector } from '../redux/hooks';
+import { selectIsOnline } from '../redux/selectors/connection';
+import { selectOutingsVersion } from '../redux/selectors/dogStates';
 
 /** Calls reload when an own outing starts or ends, and when the app comes back online. */
 export function useReloadOnOutingChange(reload: () => void): void {

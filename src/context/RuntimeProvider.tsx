@@ -1,9 +1,8 @@
-import { createContext, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { Provider } from 'react-redux';
 import type { Runtime } from '../runtime/createRuntime';
 import { PlatformContext } from './PlatformContext';
-
-export const RuntimeContext = createContext<Runtime | null>(null);
+import { RuntimeContext } from './RuntimeContext';
 
 /** Provides the runtime, its platform and its store. */
 export function RuntimeProvider({ runtime, children }: PropsWithChildren<{ runtime: Runtime }>) {

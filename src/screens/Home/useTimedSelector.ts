@@ -1,9 +1,9 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'react-redux';
-import { useAppSelector } from '../../../redux/hooks';
-import type { RootState } from '../../../redux/rootReducer';
-import { selectClockOffsetMs, selectIsForeground } from '../../../redux/selectors/connection';
-import { SECOND_MS } from '../../../utils/duration';
+import { useAppSelector } from '../../redux/hooks';
+import type { RootState } from '../../redux/rootReducer';
+import { selectClockOffsetMs, selectIsForeground } from '../../redux/selectors/connection';
+import { SECOND_MS } from '../../utils/duration';
 
 /**
  * Runs select with the server time on each store change and each second. Unlike useNow, it

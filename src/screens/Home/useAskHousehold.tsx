@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
-import type { DogAppearance } from '../../../components/DogAvatar/DogFace';
-import { Row } from '../../../components/Row/Row';
-import { Sheet } from '../../../components/Sheet/Sheet';
-import { joinNames } from '../../../utils/text';
-import { ExpandableListCard } from '../components/ExpandableListCard';
+import { DogAvatar } from '../../components/DogAvatar/DogAvatar';
+import type { DogAppearance } from '../../components/DogAvatar/DogFace';
+import { Row } from '../../components/Row/Row';
+import { Sheet } from '../../components/Sheet/Sheet';
+import { joinNames } from '../../utils/text';
+import { ExpandableListCard } from './components/ExpandableListCard';
 
 interface RecipientDog extends DogAppearance {
   name: string;

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { ListCard } from '../../../components/ListCard/ListCard';
 import { Row } from '../../../components/Row/Row';
+import { useActivity } from '../../../hooks/useActivity';
 import { countOutings } from '../../../utils/activity';
 import { formatCount } from '../../../utils/text';
-import { useActivity } from '../useActivity';
 
 /** Opens Activity. Renders nothing until the last 7 days are known to have an outing. */
 export function ActivitySummaryCard() {

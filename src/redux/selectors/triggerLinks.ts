@@ -1,18 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Circle } from '../../types/api';
 import { isInRange } from '../../utils/distanceBand';
+import { createOwnPhrase } from '../../utils/dogPhrases';
 import type { RootState } from '../rootReducer';
-import { selectNeighborDogs, selectNeighbors } from './circles';
-import { selectActiveDogs, selectHouseholdId, selectTriggerLinks } from './household';
-
-export const selectIsOrganizer = (state: RootState, circle: Circle) =>
-  circle.organizerHouseholdId === selectHouseholdId(state);
-
-/** The circle's other households, sorted by distance band, then name. */
-export const selectCircleNeighbors = createSelector(
-  [selectNeighbors, (_state: RootState, circle: Circle) => circle.householdIds],
-  (neighbors, householdIds) => neighbors.filter(({ id }) => householdIds.includes(id)),
-);
+import { selectNeighborDogs } from './circles';
+import { selectActiveDogs, selectTriggerLinks } from './household';
 
 /** The neighbors' dogs within 500 m, sorted by distance band, then name. */
 export const selectTriggerCandidates = createSelector([selectNeighborDogs], dogs =>
@@ -30,3 +21,13 @@ export const selectLinkedDogNames = createSelector(
     return dogs.filter(dog => fromDogIds.includes(dog.id)).map(dog => dog.name);
   },
 );
+
+/** Only an own trigger link names a dog; any other conflict reads "May bark". */
+export function selectConflictLabel(state: RootState, conflictingDogId: string): string {
+  const names = selectLinkedDogNames(state, conflictingDogId);
+  if (names.length === 0) {
+    return 'May bark';
+  }
+  const { text, isPlural } = createOwnPhrase(names);
+  return `${text} ${isPlural ? 'react' : 'reacts'}`;
+}

@@ -7,7 +7,7 @@ import {
   createUser,
 } from '../../../test/fixtures/records';
 import { createSnapshot } from '../../../test/fixtures/snapshot';
-import { selectNeighborPlanDetails, selectOwnPlanDetails } from './planDetails';
+import { selectNeighborPlanDetails, selectOwnPlanDetails } from './plans';
 
 const plans = [createPlan(), createPlan({ id: 'plan-2', dogId: 'rex', householdId: 'okafors' })];
 
