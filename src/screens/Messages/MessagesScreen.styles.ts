@@ -70,3 +70,40 @@ export const createStyles = (colors: ThemeColors) =>
     },
     recipientName: { flexShrink: 1 },
   });
+
+const BUBBLE_INDENT = 40;
+
+export const createMessageBubbleStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    incoming: { alignItems: 'flex-start' },
+    outgoing: { alignItems: 'flex-end' },
+    message: { maxWidth: '100%', gap: 4 },
+    caption: {
+      maxWidth: '100%',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 5,
+      paddingHorizontal: 8,
+    },
+    captionText: { flexShrink: 1 },
+    senderName: { fontWeight: '700' },
+    bubble: {
+      maxWidth: '100%',
+      paddingHorizontal: CARD_PADDING,
+      paddingVertical: GAP,
+      borderRadius: 22,
+    },
+    incomingBubble: {
+      marginRight: BUBBLE_INDENT,
+      borderBottomLeftRadius: 6,
+      backgroundColor: colors.surface,
+      boxShadow: `0 2px 8px ${colors.shadow}`,
+    },
+    outgoingBubble: {
+      marginLeft: BUBBLE_INDENT,
+      borderBottomRightRadius: 6,
+      backgroundColor: colors.primary,
+    },
+    erasedText: { fontStyle: 'italic' },
+    replyButton: { paddingHorizontal: 8 },
+  });

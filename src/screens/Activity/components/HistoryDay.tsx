@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ListCard } from '../../../components/ListCard/ListCard';
 import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
-import { GAP } from '../../../constants/layout';
 import type { OutingDay } from '../../../utils/activity';
 import { formatHistoryDate } from '../../../utils/calendarDate';
+import { historyDayStyles as styles } from '../ActivityScreen.styles';
 import { OutingRow } from './OutingRow';
 
 export const HistoryDay = memo(({ day, today }: { day: OutingDay; today: string }) => (
@@ -17,5 +17,3 @@ export const HistoryDay = memo(({ day, today }: { day: OutingDay; today: string 
     </ListCard>
   </View>
 ));
-
-const styles = StyleSheet.create({ day: { gap: GAP } });

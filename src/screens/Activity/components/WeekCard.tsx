@@ -2,13 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import Equal from 'lucide-react-native/icons/equal';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '../../../components/Badge/Badge';
 import { Card } from '../../../components/Card/Card';
 import { Text } from '../../../components/Text/Text';
 import type { Tone } from '../../../constants/colors';
 import type { Activity } from '../../../types/api';
 import { countOutings, getOverlapTrend, type OverlapTrend } from '../../../utils/activity';
+import { weekCardStyles as styles } from '../ActivityScreen.styles';
 import { WeekChart } from './WeekChart';
 
 const TREND_BADGES: Record<OverlapTrend['direction'], { tone: Tone; icon: LucideIcon }> = {
@@ -46,14 +47,3 @@ export function WeekCard({ activity: { days, week, previousWeek } }: { activity:
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 6,
-  },
-  trend: { maxWidth: '100%' },
-});

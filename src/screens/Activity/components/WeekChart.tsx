@@ -1,20 +1,17 @@
 import dayjs from 'dayjs';
 import Zap from 'lucide-react-native/icons/zap';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../../components/Icon/Icon';
 import { Text } from '../../../components/Text/Text';
-import type { ThemeColors } from '../../../constants/colors';
-import { GAP } from '../../../constants/layout';
 import { useStyles } from '../../../hooks/useTheme';
 import type { ActivityDay } from '../../../types/api';
 import { countOutings } from '../../../utils/activity';
+import { createWeekChartStyles, MIN_SEGMENT_HEIGHT } from '../ActivityScreen.styles';
 
 const MAX_BAR_HEIGHT = 124;
-/** Fits the icon that tells an overlapped segment from a calm one without color. */
-const MIN_SEGMENT_HEIGHT = 16;
 
 export function WeekChart({ days }: { days: ActivityDay[] }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(createWeekChartStyles);
   const heightPerOuting = MAX_BAR_HEIGHT / Math.max(...days.map(countOutings));
   return (
     <>
@@ -32,7 +29,7 @@ export function WeekChart({ days }: { days: ActivityDay[] }) {
 }
 
 function DayColumn({ day, heightPerOuting }: { day: ActivityDay; heightPerOuting: number }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(createWeekChartStyles);
   const { calmCount, overlappedCount } = day;
   const date = dayjs(day.date);
   return (
@@ -68,7 +65,7 @@ function DayColumn({ day, heightPerOuting }: { day: ActivityDay; heightPerOuting
 type SegmentKind = 'calm' | 'overlapped';
 
 function Segment({ kind, height }: { kind: SegmentKind; height: number }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(createWeekChartStyles);
   return (
     <View style={[styles.segment, styles[kind], { height }]}>
       {kind === 'overlapped' && <Icon icon={Zap} color="onWarning" size={11} />}
@@ -77,7 +74,7 @@ function Segment({ kind, height }: { kind: SegmentKind; height: number }) {
 }
 
 function LegendItem({ kind, label }: { kind: SegmentKind; label: string }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(createWeekChartStyles);
   return (
     <View style={styles.legendItem}>
       <View style={styles.swatch}>
@@ -89,23 +86,3 @@ function LegendItem({ kind, label }: { kind: SegmentKind; label: string }) {
     </View>
   );
 }
-
-const createStyles = (colors: ThemeColors) =>
-  StyleSheet.create({
-    chart: { flexDirection: 'row', alignItems: 'flex-end' },
-    column: { flex: 1, gap: 4 },
-    bar: { alignSelf: 'center', width: '70%', gap: 3 },
-    segment: {
-      minHeight: MIN_SEGMENT_HEIGHT,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: 8,
-    },
-    calm: { backgroundColor: colors.accent },
-    overlapped: { backgroundColor: colors.warning },
-    baseline: { height: 4, borderRadius: 2, backgroundColor: colors.border },
-    legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP, rowGap: 4 },
-    legendItem: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-    legendLabel: { flexShrink: 1 },
-    swatch: { width: MIN_SEGMENT_HEIGHT },
-  });

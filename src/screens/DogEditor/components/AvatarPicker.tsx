@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../../components/Card/Card';
 import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { Touchable } from '../../../components/Touchable/Touchable';
 import { COATS } from '../../../constants/coats';
-import type { ThemeColors } from '../../../constants/colors';
-import { GAP, RADIUS } from '../../../constants/layout';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useStyles } from '../../../hooks/useTheme';
 import { COAT_NAMES, EAR_SHAPES, type DogFormValues } from '../../../utils/dogForm';
+import { createAvatarPickerStyles } from '../DogEditorScreen.styles';
 
 export function AvatarPicker({ control }: { control: Control<DogFormValues> }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(createAvatarPickerStyles);
   const earShapeField = useController({ control, name: 'earShape' }).field;
   const coatField = useController({ control, name: 'coat' }).field;
   return (
@@ -56,7 +55,7 @@ interface AvatarOptionProps {
 }
 
 function AvatarOption({ label, isSelected, onSelect, children }: AvatarOptionProps) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(createAvatarPickerStyles);
   const { haptics } = usePlatform();
 
   function handlePress() {
@@ -76,22 +75,3 @@ function AvatarOption({ label, isSelected, onSelect, children }: AvatarOptionPro
     </Touchable>
   );
 }
-
-const createStyles = (colors: ThemeColors) =>
-  StyleSheet.create({
-    // The narrow padding fits six 44-point targets on a 320-point screen.
-    card: { alignItems: 'center', gap: 10, paddingHorizontal: 8 },
-    earShapes: { flexDirection: 'row', gap: GAP },
-    coats: { width: '100%', maxWidth: 300, flexDirection: 'row', justifyContent: 'space-between' },
-    option: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.pill },
-    selectedOption: { borderColor: colors.primary },
-    swatch: {
-      width: 36,
-      height: 36,
-      overflow: 'hidden',
-      borderWidth: 1,
-      borderColor: colors.outline,
-      borderRadius: RADIUS.pill,
-    },
-    patch: { width: 30, height: 30, marginTop: 10, marginLeft: 14, borderRadius: RADIUS.pill },
-  });

@@ -1,11 +1,9 @@
 import type { Ref } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
-import type { ThemeColors } from '../../../constants/colors';
-import { RADIUS } from '../../../constants/layout';
-import { TEXT_STYLES } from '../../../constants/typography';
 import { useStyles, useTheme } from '../../../hooks/useTheme';
 import { EMAIL_CODE_LENGTH } from '../../../utils/emailCode';
+import { createCodeInputStyles } from '../EmailCodeScreen.styles';
 
 interface CodeInputProps {
   /** The cells show only what is passed to the ref's setValue. */
@@ -16,7 +14,7 @@ interface CodeInputProps {
 
 export function CodeInput({ ref, onChangeText }: CodeInputProps) {
   const { colors, isDark } = useTheme();
-  const theme = useStyles(createTheme);
+  const theme = useStyles(createCodeInputStyles);
   return (
     <OtpInput
       ref={ref}
@@ -38,17 +36,3 @@ export function CodeInput({ ref, onChangeText }: CodeInputProps) {
     />
   );
 }
-
-const createTheme = (colors: ThemeColors) =>
-  StyleSheet.create({
-    containerStyle: { gap: 8 },
-    pinCodeContainerStyle: {
-      flex: 1,
-      borderWidth: 1.5,
-      borderColor: colors.border,
-      borderRadius: RADIUS.input,
-      backgroundColor: colors.surface,
-    },
-    focusedPinCodeContainerStyle: { borderWidth: 2, backgroundColor: colors.primaryContainer },
-    pinCodeTextStyle: { ...TEXT_STYLES.timer, color: colors.text },
-  });

@@ -7,9 +7,9 @@ import { useNow } from '../../../hooks/useNow';
 import { useTheme } from '../../../hooks/useTheme';
 import type { Dog, DogState } from '../../../types/api';
 import { MINUTE_MS, SECOND_MS } from '../../../utils/duration';
+import { autoReturnRingStyles as styles, AVATAR_INSET } from '../HomeScreen.styles';
 
 const STROKE_WIDTH = 5;
-const AVATAR_INSET = 8;
 
 /** The dog's avatar in a ring that closes at the auto-return. "Still out" empties it again. */
 export function AutoReturnRing({ dog, dogState }: { dog: Dog; dogState: DogState }) {
@@ -50,7 +50,3 @@ export function AutoReturnRing({ dog, dogState }: { dog: Dog; dogState: DogState
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { padding: AVATAR_INSET },
-});

@@ -1,13 +1,13 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '../../../components/Badge/Badge';
 import { Text } from '../../../components/Text/Text';
-import { GAP } from '../../../constants/layout';
 import type { RootState } from '../../../redux/rootReducer';
 import { selectClockOffsetMs, selectIsOffline } from '../../../redux/selectors/connection';
 import { selectQueueEntries } from '../../../redux/selectors/queue';
 import type { Dog } from '../../../types/api';
+import { dogSummaryStyles as styles } from '../HomeScreen.styles';
 import { useTimedSelector } from '../useTimedSelector';
 
 /** A response within this time shows no marker, which would only flash. */
@@ -48,9 +48,3 @@ export function DogSummary({ dog, avatar, children }: DogSummaryProps) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-  text: { flexShrink: 1 },
-  badge: { flexDirection: 'row', marginTop: 4 },
-});

@@ -1,12 +1,12 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
 import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { ElapsedTime } from '../../../components/ElapsedTime/ElapsedTime';
-import { GAP } from '../../../constants/layout';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { letDogsOut } from '../../../redux/thunks/stateChanges';
 import type { Dog, DogState } from '../../../types/api';
+import { insideDogContentStyles as styles } from '../HomeScreen.styles';
 import { selectWaits } from '../status/selectors';
 import { useDispatchPress } from '../useDispatchPress';
 import { useTimedSelector } from '../useTimedSelector';
@@ -35,11 +35,3 @@ export function InsideDogContent({ dog, dogState }: { dog: Dog; dogState: DogSta
     </View>
   );
 }
-
-// A long name or large text wraps the button onto its own line, which it then fills.
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: GAP, columnGap: 4 },
-  summary: { flexGrow: 1_000, maxWidth: '100%' },
-  button: { flexGrow: 1 },
-  narrowButton: { paddingHorizontal: 16 },
-});

@@ -1,10 +1,9 @@
 import House from 'lucide-react-native/icons/house';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'react-redux';
 import { Button } from '../../../components/Button/Button';
 import { Text } from '../../../components/Text/Text';
 import { showToast } from '../../../components/Toast/showToast';
-import { GAP } from '../../../constants/layout';
 import { useFormatTime } from '../../../hooks/useFormatTime';
 import { useNow } from '../../../hooks/useNow';
 import { useAppSelector } from '../../../redux/hooks';
@@ -15,6 +14,7 @@ import { selectUserId } from '../../../redux/selectors/session';
 import { bringDogsIn, extendOutings } from '../../../redux/thunks/stateChanges';
 import type { Dog, DogState } from '../../../types/api';
 import { formatTimer, SECOND_MS } from '../../../utils/duration';
+import { outDogContentStyles as styles } from '../HomeScreen.styles';
 import { useDispatchPress } from '../useDispatchPress';
 import { AutoReturnRing } from './AutoReturnRing';
 import { DogSummary } from './DogSummary';
@@ -87,17 +87,3 @@ export function OutDogContent({ dog, dogState }: { dog: Dog; dogState: DogState 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  summaryRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: 8,
-  },
-  summary: { flexGrow: 1, flexShrink: 1 },
-  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  mainButton: { flexGrow: 10 },
-  secondaryButton: { flexGrow: 1 },
-});

@@ -1,13 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Reply from 'lucide-react-native/icons/reply';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
 import { Icon } from '../../../components/Icon/Icon';
 import { Text } from '../../../components/Text/Text';
 import { Touchable } from '../../../components/Touchable/Touchable';
-import type { ThemeColors } from '../../../constants/colors';
-import { CARD_PADDING, GAP } from '../../../constants/layout';
 import { useFormatTime } from '../../../hooks/useFormatTime';
 import { useStyles } from '../../../hooks/useTheme';
 import { useAppSelector } from '../../../redux/hooks';
@@ -16,8 +14,8 @@ import { selectReplyRecipientId } from '../../../redux/selectors/messages';
 import { selectUserId } from '../../../redux/selectors/session';
 import type { Message } from '../../../types/api';
 import { describeAudience, getMessageContent } from '../../../utils/messageThread';
+import { createMessageBubbleStyles } from '../MessagesScreen.styles';
 
-const BUBBLE_INDENT = 40;
 /** The no-break space keeps the dot from starting a line. */
 const SEPARATOR = '\u00a0· ';
 
@@ -31,7 +29,7 @@ interface MessageBubbleProps {
 
 export const MessageBubble = memo(
   ({ message, recipientId, onPress, onReply }: MessageBubbleProps) => {
-    const styles = useStyles(createStyles);
+    const styles = useStyles(createMessageBubbleStyles);
     const { formatInstant } = useFormatTime();
     const householdId = useAppSelector(selectHouseholdId);
     const isAuthor = useAppSelector(selectUserId) === message.fromUserId;
@@ -96,38 +94,3 @@ export const MessageBubble = memo(
     );
   },
 );
-
-const createStyles = (colors: ThemeColors) =>
-  StyleSheet.create({
-    incoming: { alignItems: 'flex-start' },
-    outgoing: { alignItems: 'flex-end' },
-    message: { maxWidth: '100%', gap: 4 },
-    caption: {
-      maxWidth: '100%',
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 5,
-      paddingHorizontal: 8,
-    },
-    captionText: { flexShrink: 1 },
-    senderName: { fontWeight: '700' },
-    bubble: {
-      maxWidth: '100%',
-      paddingHorizontal: CARD_PADDING,
-      paddingVertical: GAP,
-      borderRadius: 22,
-    },
-    incomingBubble: {
-      marginRight: BUBBLE_INDENT,
-      borderBottomLeftRadius: 6,
-      backgroundColor: colors.surface,
-      boxShadow: `0 2px 8px ${colors.shadow}`,
-    },
-    outgoingBubble: {
-      marginLeft: BUBBLE_INDENT,
-      borderBottomRightRadius: 6,
-      backgroundColor: colors.primary,
-    },
-    erasedText: { fontStyle: 'italic' },
-    replyButton: { paddingHorizontal: 8 },
-  });

@@ -1,15 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../../components/Card/Card';
 import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { Row } from '../../../components/Row/Row';
-import type { ThemeColors } from '../../../constants/colors';
-import { CARD_PADDING, RADIUS } from '../../../constants/layout';
 import { useStyles } from '../../../hooks/useTheme';
 import { formatMeters } from '../../../utils/distanceBand';
+import { createAlertIllustrationStyles } from '../NotificationPermissionScreen.styles';
 
 /** Two example alerts. Decorative: the text below it says the same. */
 export function AlertIllustration() {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(createAlertIllustrationStyles);
   return (
     <View aria-hidden style={styles.frame}>
       <Card style={[styles.alert, styles.firstAlert]}>
@@ -29,17 +28,3 @@ export function AlertIllustration() {
     </View>
   );
 }
-
-const createStyles = (colors: ThemeColors) =>
-  StyleSheet.create({
-    frame: {
-      gap: 10,
-      paddingHorizontal: CARD_PADDING,
-      paddingVertical: 22,
-      borderRadius: RADIUS.statusCard,
-      backgroundColor: colors.primaryContainer,
-    },
-    alert: { width: '88%', paddingVertical: 0 },
-    firstAlert: { transform: [{ rotate: '-2deg' }] },
-    secondAlert: { alignSelf: 'flex-end', transform: [{ rotate: '1.5deg' }] },
-  });

@@ -1,15 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../../components/Icon/Icon';
 import { Text } from '../../../components/Text/Text';
-import type { ThemeColors } from '../../../constants/colors';
-import { RADIUS } from '../../../constants/layout';
 import { useStyles } from '../../../hooks/useTheme';
 import { ONBOARDING_STEPS, type OnboardingStep } from '../../../utils/onboardingStep';
+import { createStepIndicatorStyles } from '../OnboardingScreen.styles';
 
 export function StepIndicator({ step }: { step: OnboardingStep }) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(createStepIndicatorStyles);
   const currentIndex = ONBOARDING_STEPS.indexOf(step);
   return (
     <View
@@ -41,33 +40,3 @@ export function StepIndicator({ step }: { step: OnboardingStep }) {
     </View>
   );
 }
-
-const createStyles = (colors: ThemeColors) =>
-  StyleSheet.create({
-    indicator: {
-      flex: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: 8,
-    },
-    connector: {
-      flex: 1,
-      maxWidth: 34,
-      height: 3,
-      borderRadius: RADIUS.pill,
-      backgroundColor: colors.border,
-    },
-    marker: {
-      width: 32,
-      height: 32,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderWidth: 2,
-      borderColor: colors.border,
-      borderRadius: RADIUS.pill,
-      backgroundColor: colors.surface,
-    },
-    currentMarker: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
-    completedMarker: { borderColor: colors.primary, backgroundColor: colors.primary },
-  });

@@ -1,13 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform, View } from 'react-native';
 import { styles as headerStyles } from '../../../components/Header/Header.styles';
 import { IconButton } from '../../../components/IconButton/IconButton';
 import { OfflineBanner } from '../../../components/OfflineBanner/OfflineBanner';
 import { Screen } from '../../../components/Screen/Screen';
 import { ScreenIntro } from '../../../components/ScreenIntro/ScreenIntro';
-import { MIN_TOUCH_TARGET } from '../../../constants/layout';
 import type { OnboardingStep } from '../../../utils/onboardingStep';
+import { stepLayoutStyles as styles } from '../OnboardingScreen.styles';
 import { SignOutIconButton } from './SignOutIconButton';
 import { StepIndicator } from './StepIndicator';
 
@@ -55,7 +55,3 @@ export function StepLayout({ step, title, message, onBack, footer, children }: S
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  backSlot: { width: MIN_TOUCH_TARGET },
-});

@@ -1,16 +1,15 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import { Icon } from '../../../components/Icon/Icon';
 import { SectionHeader } from '../../../components/SectionHeader/SectionHeader';
 import { Text } from '../../../components/Text/Text';
 import { Touchable } from '../../../components/Touchable/Touchable';
-import type { ThemeColors } from '../../../constants/colors';
-import { RADIUS } from '../../../constants/layout';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useStyles } from '../../../hooks/useTheme';
 import type { Dog } from '../../../types/api';
+import { createDogChooserStyles } from '../PlanEditorScreen.styles';
 import type { PlanFormValues } from '../planForm';
 
 /** With more dogs, full-size options would push the time off the screen. */
@@ -24,7 +23,7 @@ interface DogChooserProps {
 }
 
 export function DogChooser({ control, dogs, allowsMultiple }: DogChooserProps) {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(createDogChooserStyles);
   const { value: dogIds, onChange } = useController({ control, name: 'dogIds' }).field;
   const isCompact = useIsNarrow() || dogs.length > MAX_FULL_SIZE_DOG_COUNT;
 
@@ -76,26 +75,3 @@ export function DogChooser({ control, dogs, allowsMultiple }: DogChooserProps) {
     </>
   );
 }
-
-const createStyles = (colors: ThemeColors) =>
-  StyleSheet.create({
-    options: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-    option: {
-      flexGrow: 1,
-      minWidth: '47%',
-      maxWidth: '100%',
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 8,
-      padding: 10,
-      borderWidth: 2,
-      borderColor: colors.surface,
-      borderRadius: RADIUS.card,
-      backgroundColor: colors.surface,
-      boxShadow: `0 3px 12px ${colors.shadow}`,
-    },
-    compactOption: { minWidth: 0, gap: 6, padding: 6, paddingRight: 10 },
-    selectedOption: { borderColor: colors.primary },
-    name: { flexGrow: 1, flexShrink: 1 },
-    check: { width: 22 },
-  });

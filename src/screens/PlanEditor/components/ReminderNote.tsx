@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../../components/Icon/Icon';
 import { Text } from '../../../components/Text/Text';
 import { TextLink } from '../../../components/TextLink/TextLink';
@@ -10,6 +10,7 @@ import { useAppSelector } from '../../../redux/hooks';
 import type { RootState } from '../../../redux/rootReducer';
 import { selectUser } from '../../../redux/selectors/household';
 import { selectNotificationPermission } from '../../../redux/selectors/notifications';
+import { reminderNoteStyles as styles } from '../PlanEditorScreen.styles';
 
 function selectNoReminderReason(state: RootState): string | undefined {
   if (!selectUser(state)?.notifyPlans) {
@@ -35,8 +36,3 @@ export function ReminderNote() {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 4 },
-  text: { flex: 1 },
-});

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import type { DogAppearance } from '../../../components/DogAvatar/DogFace';
+import { blockAvatarsStyles as styles, SINGLE_SIZE } from '../ScheduleScreen.styles';
 
-const SINGLE_SIZE = 28;
 const PAIR_SIZE = 22;
 
 /** The first dog, or the first two in the same width. */
@@ -19,8 +19,3 @@ export function BlockAvatars({ dogs }: { dogs: DogAppearance[] }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { width: SINGLE_SIZE },
-  second: { alignSelf: 'flex-end', marginTop: -4 },
-});

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../../hooks/useTheme';
 import { HOUR_MS } from '../../../utils/duration';
@@ -9,6 +9,7 @@ import {
   splitInterval,
   type Interval,
 } from '../../../utils/intervals';
+import { overlapHatchingStyles as styles } from '../ScheduleScreen.styles';
 import { getFrame } from '../timelineScale';
 
 const STRIPE_SPACING = 16;
@@ -52,7 +53,3 @@ export function OverlapHatching({ intervals, day, visibleInterval }: OverlapHatc
     .filter(interval => hasIntersection(interval, renderedInterval))
     .map(interval => <HatchedBand key={interval.startMs} {...getFrame(interval, day)} />);
 }
-
-const styles = StyleSheet.create({
-  band: { position: 'absolute', left: 0, right: 0 },
-});

@@ -1,5 +1,5 @@
 import Zap from 'lucide-react-native/icons/zap';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../components/Icon/Icon';
 import { Text } from '../../../components/Text/Text';
 import { Touchable } from '../../../components/Touchable/Touchable';
@@ -14,6 +14,7 @@ import {
   type ConflictLevel,
   type TimelineBlock,
 } from '../../../utils/timelineLayout';
+import { planBlockStyles as styles } from '../ScheduleScreen.styles';
 import { getBlockFrame, MAX_TIMELINE_FONT_SCALE } from '../timelineScale';
 import { useTimelineFormat } from '../useTimelineFormat';
 import { BlockAvatars } from './BlockAvatars';
@@ -96,23 +97,3 @@ export function PlanBlock({ block, day, onPress }: PlanBlockProps) {
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  block: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 7,
-    borderWidth: 1,
-    borderRadius: 14,
-  },
-  clippedStart: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  clippedEnd: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  text: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  name: { flexShrink: 1, fontSize: 13 },
-  times: { fontWeight: '500' },
-});

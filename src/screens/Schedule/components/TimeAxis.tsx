@@ -1,19 +1,17 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text/Text';
-import type { ThemeColors } from '../../../constants/colors';
-import { RADIUS } from '../../../constants/layout';
 import { useNow } from '../../../hooks/useNow';
 import { useStyles } from '../../../hooks/useTheme';
 import { MINUTE_MS, SECOND_MS } from '../../../utils/duration';
 import { containsInstant, type Interval } from '../../../utils/intervals';
-import { getVerticalOffset, GUTTER_WIDTH, MAX_TIMELINE_FONT_SCALE } from '../timelineScale';
+import { createTimeAxisStyles, LINE_HEIGHT } from '../ScheduleScreen.styles';
+import { getVerticalOffset, MAX_TIMELINE_FONT_SCALE } from '../timelineScale';
 import { useTimelineFormat } from '../useTimelineFormat';
 
 const TICK_INTERVAL_MS = 30 * MINUTE_MS;
 /** The label of the current time covers a tick label that is closer than this. */
 const LABEL_CLEARANCE_MS = 6 * MINUTE_MS;
-const LINE_HEIGHT = 22;
 
 interface AxisLineProps {
   offset: number;
@@ -22,7 +20,7 @@ interface AxisLineProps {
 }
 
 const AxisLine = memo(({ offset, label, isNow = false }: AxisLineProps) => {
-  const styles = useStyles(createStyles);
+  const styles = useStyles(createTimeAxisStyles);
   return (
     <View aria-hidden={!isNow} style={[styles.line, { top: offset - LINE_HEIGHT / 2 }]}>
       <View style={[styles.label, isNow && styles.nowLabel]}>
@@ -70,30 +68,3 @@ export const TimeAxis = memo(({ day }: { day: Interval }) => {
     </View>
   );
 });
-
-const createStyles = (colors: ThemeColors) =>
-  StyleSheet.create({
-    line: {
-      position: 'absolute',
-      left: 0,
-      right: 8,
-      height: LINE_HEIGHT,
-      flexDirection: 'row',
-      alignItems: 'center',
-    },
-    label: {
-      width: GUTTER_WIDTH - 2,
-      height: LINE_HEIGHT,
-      alignItems: 'center',
-      justifyContent: 'center',
-    },
-    nowLabel: {
-      width: GUTTER_WIDTH - 4,
-      marginLeft: 2,
-      borderRadius: RADIUS.pill,
-      backgroundColor: colors.error,
-    },
-    tickText: { fontWeight: '500' },
-    rule: { flex: 1, height: 1, backgroundColor: colors.border },
-    nowRule: { flex: 1, height: 2, backgroundColor: colors.error },
-  });

@@ -8,12 +8,12 @@ import { Text } from '../../../components/Text/Text';
 import { useStyles } from '../../../hooks/useTheme';
 import { findOffscreenBlock, listBlocks, type DaySchedule } from '../../../utils/daySchedule';
 import { MIN_BLOCK_DURATION_MS, type TimelineBlock } from '../../../utils/timelineLayout';
+import { createTimelineStyles } from '../ScheduleScreen.styles';
 import { getVerticalOffset, MAX_TIMELINE_FONT_SCALE } from '../timelineScale';
 import { useTimelineFormat } from '../useTimelineFormat';
 import { useTimelineScroll } from '../useTimelineScroll';
 import { OverlapHatching } from './OverlapHatching';
 import { TimeAxis } from './TimeAxis';
-import { createStyles } from './Timeline.styles';
 import { TimelineColumn } from './TimelineColumn';
 
 interface TimelineProps {
@@ -25,7 +25,7 @@ interface TimelineProps {
 
 export function Timeline({ schedule, onOpenBlock, onShowToday }: TimelineProps) {
   const { day, ownBlocks, neighborBlocks, overlapIntervals } = schedule;
-  const styles = useStyles(createStyles);
+  const styles = useStyles(createTimelineStyles);
   const { formatTime } = useTimelineFormat();
   const { scrollViewRef, scrollViewProps, visibleInterval, scrollToInstant } =
     useTimelineScroll(schedule);

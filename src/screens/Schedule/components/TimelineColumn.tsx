@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Interval } from '../../../utils/intervals';
 import type { TimelineBlock } from '../../../utils/timelineLayout';
+import { timelineColumnStyles as styles } from '../ScheduleScreen.styles';
 import { PlanBlock } from './PlanBlock';
 
 interface TimelineColumnProps {
@@ -17,5 +18,3 @@ export const TimelineColumn = memo(({ blocks, day, onOpenBlock }: TimelineColumn
     ))}
   </View>
 ));
-
-const styles = StyleSheet.create({ column: { flex: 1 } });

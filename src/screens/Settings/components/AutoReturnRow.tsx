@@ -3,16 +3,16 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import TimerReset from 'lucide-react-native/icons/timer-reset';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Footnote } from '../../../components/Footnote/Footnote';
 import { IconButton } from '../../../components/IconButton/IconButton';
 import { Row } from '../../../components/Row/Row';
 import { Text } from '../../../components/Text/Text';
 import { REMINDER_LEAD_TIME_MIN } from '../../../constants/durations';
-import { MIN_TOUCH_TARGET } from '../../../constants/layout';
 import { useTheme } from '../../../hooks/useTheme';
 import { INPUT_LIMITS } from '../../../types/limits.generated';
 import { formatCount } from '../../../utils/text';
+import { autoReturnRowStyles as styles } from '../SettingsScreen.styles';
 import { SettingSheet } from './SettingSheet';
 
 const { minimum: MIN_MINUTES, maximum: MAX_MINUTES } = INPUT_LIMITS.UpdateUserRequest.autoReturnMin;
@@ -88,15 +88,3 @@ function AutoReturnSheet({ initialMinutes, onClose }: { initialMinutes: number; 
     </SettingSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  stepper: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 20,
-    marginTop: 8,
-  },
-  slider: { height: MIN_TOUCH_TARGET },
-  scale: { flexDirection: 'row', justifyContent: 'space-between' },
-});

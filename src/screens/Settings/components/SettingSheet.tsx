@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner/ErrorBanner';
 import { Sheet } from '../../../components/Sheet/Sheet';
-import { GAP } from '../../../constants/layout';
 import { useWrite } from '../../../hooks/useWrite';
 import type { UpdateUserRequest } from '../../../types/api';
+import { settingSheetStyles as styles } from '../SettingsScreen.styles';
 
 interface SettingSheetProps {
   title: string;
@@ -54,8 +54,3 @@ export function SettingSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: GAP },
-  lockedFields: { pointerEvents: 'none' },
-});

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Switch, View } from 'react-native';
 import { Row } from '../../../components/Row/Row';
 import { Touchable } from '../../../components/Touchable/Touchable';
-import { GAP } from '../../../constants/layout';
 import { useTheme } from '../../../hooks/useTheme';
+import { switchRowStyles as styles } from '../SettingsScreen.styles';
 
 interface SwitchRowProps {
   icon?: LucideIcon;
@@ -37,9 +37,3 @@ export function SwitchRow({ icon, title, isOn, onChange }: SwitchRowProps) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  title: { flex: 1, paddingRight: GAP },
-  switch: { alignSelf: 'center' },
-});
