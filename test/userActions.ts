@@ -20,3 +20,13 @@ export async function pullToRefresh(): Promise<void> {
   await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
   await act(() => advanceClock());
 }
+
+/** Presses the buttons in order, without waiting for their requests. */
+export function pressButtons(...names: (string | RegExp)[]): void {
+  names.forEach(name => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+/** Like pressButtons, but matches a part of a control by its visible text. */
+export function pressTexts(...texts: string[]): void {
+  texts.forEach(text => fireEvent.press(screen.getByText(text)));
+}

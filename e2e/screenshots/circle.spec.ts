@@ -1,15 +1,20 @@
-import { createLinkedNeighbors, createTestHousehold, logInAccount } from '../support/accounts';
+import {
+  createLinkedNeighbors,
+  createTestHousehold,
+  createThreeHouseholds,
+  logInAccount,
+} from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { createThreeHouseholds, openCircleTab } from '../support/circles';
+import { pressButtons } from '../support/controls';
 import { expect, test, updateDeviceSettings } from '../support/fixtures';
-import { pressButtons } from '../support/householdScreens';
+import { openCircle } from '../support/navigation';
 
 for (const seed of ['street', 'full'] as const) {
   test.describe(`${seed} seed`, () => {
     test.use({ serverOptions: { seed } });
 
     test('circle and its sheets', async ({ server, openDevice }) => {
-      const page = await openCircleTab(
+      const page = await openCircle(
         await openDevice(await logInAccount(server, 'maya@example.com')),
       );
       await captureScreen(page, `circle-${seed}`);
@@ -26,7 +31,7 @@ for (const seed of ['street', 'full'] as const) {
 
 test('circle management', async ({ server, openDevice }) => {
   const { maya } = await createThreeHouseholds(server);
-  const page = await openCircleTab(await openDevice(maya));
+  const page = await openCircle(await openDevice(maya));
   await pressButtons(page, 'Options for The Okafors');
   await captureScreen(page, 'circle-household-menu');
   for (const action of ['Rename', 'Leave']) {
@@ -38,7 +43,7 @@ test('circle management', async ({ server, openDevice }) => {
 test('empty circle states', async ({ server, openDevice }) => {
   const maya = await createTestHousehold(server);
   const circle = await maya.api.createCircle({ name: 'Alder Street' });
-  const page = await openCircleTab(await openDevice(maya));
+  const page = await openCircle(await openDevice(maya));
   await captureScreen(page, 'circle-no-neighbors');
   await maya.api.removeCircleHousehold(circle.id, maya.household.id);
   await expect(page.getByText('You’re not in a circle')).toBeVisible();
@@ -47,7 +52,7 @@ test('empty circle states', async ({ server, openDevice }) => {
 
 test('distant neighbors while offline', async ({ server, openDevice }) => {
   const { ada } = await createLinkedNeighbors(server, { distanceM: 800 });
-  const page = await openCircleTab(await openDevice(ada));
+  const page = await openCircle(await openDevice(ada));
   await updateDeviceSettings(page, { airplaneMode: true });
   await captureScreen(page, 'circle-distant-offline');
 });
@@ -60,7 +65,7 @@ test('trigger setup after joining', async ({ server, openDevice }) => {
     dogNames: ['Luna', 'Pepper'],
   });
   await lee.api.createCircle({ name: 'Birch Lane' });
-  const page = await openCircleTab(await openDevice(lee));
+  const page = await openCircle(await openDevice(lee));
   await pressButtons(page, /^Circle ·/, 'Enter a code');
   await page.getByRole('textbox').fill(circle.inviteCode!);
   await page.getByRole('textbox').press('Enter');

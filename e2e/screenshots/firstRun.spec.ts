@@ -1,19 +1,17 @@
 import type { Page } from '@playwright/test';
 import { createTestAccount, createTestHousehold, createTestMember } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { getField, pressButtons, submitField } from '../support/controls';
 import { test, updateDeviceSettings } from '../support/fixtures';
-import { pressButton } from '../support/home';
-import { openHousehold } from '../support/householdScreens';
+import { expectHome } from '../support/home';
+import { openHousehold } from '../support/navigation';
 import {
-  expectHome,
-  getField,
   panMap,
   readEmailCode,
   requestCode,
   selectMode,
   signIn,
   signUp,
-  submitField,
 } from '../support/onboarding';
 
 const CIRCLE_LINK = 'yardlight://join/circle/K7MQ4XPD';
@@ -27,7 +25,7 @@ test('sign in and sign up', async ({ server, openDevice }) => {
   const { email } = await createTestAccount(server, 'Maya');
   const page = await openDevice();
   await captureOnText(page, 'New here?', 'sign-in');
-  await pressButton(page, 'Sign in');
+  await pressButtons(page, 'Sign in');
   await captureOnText(page, 'Enter your password', 'sign-in-blank');
   await signIn(page, email, 'wrong password');
   await captureOnText(page, 'Incorrect e-mail', 'sign-in-error');
@@ -73,16 +71,16 @@ test('onboarding steps', async ({ openDevice }) => {
   await submitField(page, 'Display name', 'Maya');
   await captureOnText(page, 'Create a household', 'onboarding-household');
   await submitField(page, 'Household name', 'The Lindqvists');
-  await pressButton(page, 'Use my location');
+  await pressButtons(page, 'Use my location');
   await captureOnText(page, 'Pin at', 'onboarding-pin');
-  await pressButton(page, 'Continue');
+  await pressButtons(page, 'Continue');
   await selectMode(page, 'Join a circle');
   await submitField(page, 'Circle code', 'K7MQ 4XPD');
   await captureOnText(page, 'We couldn’t find that code', 'onboarding-circle');
   await updateDeviceSettings(page, { airplaneMode: true });
-  await pressButton(page, 'Join circle');
+  await pressButtons(page, 'Join circle');
   await captureOnText(page, 'No connection', 'onboarding-offline');
-  await pressButton(page, 'Sign out');
+  await pressButtons(page, 'Sign out');
   await captureOnText(page, 'Sign out?', 'onboarding-sign-out');
 });
 
@@ -91,14 +89,14 @@ test('home pin states', async ({ server, openDevice }) => {
   const page = await openDevice(maya, { settings: { location: 'denied' } });
   await submitField(page, 'Household name', 'The Lindqvists');
   await captureOnText(page, 'To place the pin', 'pin-unplaced');
-  await pressButton(page, 'Use my location');
+  await pressButtons(page, 'Use my location');
   await captureOnText(page, 'Location is off', 'pin-denied');
   await panMap(page);
   await captureOnText(page, 'Zoom in until', 'pin-coarse');
   await updateDeviceSettings(page, { location: 'approximate' });
-  await pressButton(page, 'Use my location');
+  await pressButtons(page, 'Use my location');
   await captureOnText(page, 'only approximate', 'pin-approximate');
-  await pressButton(page, 'Paste coordinates');
+  await pressButtons(page, 'Paste coordinates');
   await submitField(page, 'Coordinates or Plus Code', 'G9F5+6G Portland');
   await captureOnText(page, 'short Plus Code', 'pin-paste');
 });
@@ -106,9 +104,9 @@ test('home pin states', async ({ server, openDevice }) => {
 test('invitation sheet and adding a circle', async ({ server, openDevice }) => {
   const page = await openDevice(await createTestHousehold(server), { link: CIRCLE_LINK });
   await captureOnText(page, 'Join this circle?', 'invitation-circle');
-  await pressButton(page, 'Not now');
+  await pressButtons(page, 'Not now');
   await expectHome(page, 'Maya');
-  await pressButton(page, 'Enter a code');
+  await pressButtons(page, 'Enter a code');
   await captureOnText(page, 'Add a circle', 'add-circle');
 });
 
@@ -123,11 +121,11 @@ test('household editor as admin', async ({ server, openDevice }) => {
     link: 'yardlight://join/household/R4T9WB',
   });
   await captureOnText(page, 'You already have a household', 'invitation-household');
-  await pressButton(page, 'Got it');
+  await pressButtons(page, 'Got it');
   await openHousehold(page, /Name and home pin/);
   await captureOnText(page, 'Pin at', 'household-editor-admin');
   await panMap(page);
-  await pressButton(page, 'Back');
+  await pressButtons(page, 'Back');
   await captureOnText(page, 'Discard your changes?', 'household-editor-discard');
 });
 

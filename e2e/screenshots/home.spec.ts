@@ -7,9 +7,10 @@ import {
   logInAccount,
 } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { pressButtons } from '../support/controls';
 import type { DevServer } from '../support/devServer';
 import { expect, test, updateDeviceSettings } from '../support/fixtures';
-import { getStatusCard, pressButton } from '../support/home';
+import { getStatusCard } from '../support/home';
 
 async function captureStatus(page: Page, expectedTitle: string, name: string) {
   await expect(getStatusCard(page)).toContainText(expectedTitle);
@@ -32,9 +33,9 @@ test.describe('street', () => {
     await letDogOut(ada, ada.dogId);
     await advanceClock(6);
     await captureStatus(page, 'Rex is out', 'home-conflict');
-    await pressButton(page, 'Let out Biscuit');
+    await pressButtons(page, 'Let out Biscuit');
     await captureScreen(page, 'home-sheet');
-    await pressButton(page, 'Wait and remind me');
+    await pressButtons(page, 'Wait and remind me');
     await captureStatus(page, 'Biscuit is next', 'home-waiting');
     await updateDeviceSettings(page, { airplaneMode: true });
     await captureStatus(page, 'Last updated', 'home-waiting-offline');
@@ -81,9 +82,9 @@ test.describe('street', () => {
     });
     await expect(getStatusCard(page)).toContainText('Rex is out');
     await updateDeviceSettings(page, { airplaneMode: true });
-    await pressButton(page, 'Let out Olive');
+    await pressButtons(page, 'Let out Olive');
     await captureStatus(page, 'Last updated', 'home-offline');
-    await pressButton(page, 'Let out Biscuit');
+    await pressButtons(page, 'Let out Biscuit');
     await captureScreen(page, 'home-sheet-offline');
     await bringDogIn(ada, ada.dogId);
     await updateDeviceSettings(page, { airplaneMode: false });
@@ -98,12 +99,12 @@ test.describe('full', () => {
   test('home, at every limit', async ({ server, openDevice }) => {
     const page = await openDevice(await logInAccount(server, 'maya@example.com'));
     await captureStatus(page, 'dogs are out', 'home-full');
-    await pressButton(page, 'Let all out');
+    await pressButtons(page, 'Let all out');
     await captureScreen(page, 'home-full-sheet');
-    await pressButton(page, 'Ask them');
+    await pressButtons(page, 'Ask them');
     await captureScreen(page, 'home-full-ask');
-    await pressButton(page, 'Close');
-    await pressButton(page, 'Go anyway');
+    await pressButtons(page, 'Close');
+    await pressButtons(page, 'Go anyway');
     await getStatusCard(page).scrollIntoViewIfNeeded();
     await captureStatus(page, 'out too', 'home-full-out');
     await page.getByRole('button', { name: 'Show more' }).scrollIntoViewIfNeeded();

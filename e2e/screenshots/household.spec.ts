@@ -1,7 +1,8 @@
 import { createTestHousehold, logInAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { pressButtons } from '../support/controls';
 import { test } from '../support/fixtures';
-import { openHousehold, pressButtons } from '../support/householdScreens';
+import { openHousehold } from '../support/navigation';
 
 test.describe('street seed', () => {
   test.use({ serverOptions: { seed: 'street' } });

@@ -1,15 +1,15 @@
-import { createTestMember, logInAccount } from '../support/accounts';
+import { createTestMember, createThreeHouseholds, logInAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { createThreeHouseholds, openCircleTab, openThread } from '../support/circles';
+import { pressButtons } from '../support/controls';
 import { expect, test, updateDeviceSettings } from '../support/fixtures';
-import { pressButtons } from '../support/householdScreens';
+import { openCircle, openMessages } from '../support/navigation';
 
 for (const seed of ['street', 'full'] as const) {
   test.describe(`${seed} seed`, () => {
     test.use({ serverOptions: { seed } });
 
     test('thread and recipients', async ({ server, openDevice }) => {
-      const page = await openThread(
+      const page = await openMessages(
         await openDevice(await logInAccount(server, 'maya@example.com')),
       );
       await captureScreen(page, `messages-${seed}`);
@@ -28,7 +28,7 @@ test('thread states', async ({ server, openDevice }) => {
     text: 'Rex needs five more minutes.',
     toHouseholdId: maya.household.id,
   });
-  const page = await openThread(await openDevice(maya));
+  const page = await openMessages(await openDevice(maya));
   await page.getByRole('textbox').fill('No hurry, we can wait. '.repeat(13));
   await captureScreen(page, 'messages-too-long');
   await page.getByRole('textbox').fill('No hurry');
@@ -43,7 +43,7 @@ test('thread states', async ({ server, openDevice }) => {
 test('reporting, a failed send and a removal', async ({ server, openDevice }) => {
   const { maya, ada, jo, circle } = await createThreeHouseholds(server);
   await jo.api.createMessage(circle.id, { text: 'Selling a lawn mower, barely used.' });
-  const page = await openThread(await openDevice(ada));
+  const page = await openMessages(await openDevice(ada));
   await pressButtons(page, /^Jo: /, 'Report to the organizer');
   await captureScreen(page, 'messages-report');
   await page.route('**/circles/*/messages', route => route.abort());
@@ -57,7 +57,7 @@ test('reporting, a failed send and a removal', async ({ server, openDevice }) =>
 
 test('empty thread while offline', async ({ server, openDevice }) => {
   const { maya } = await createThreeHouseholds(server);
-  const page = await openThread(await openDevice(maya));
+  const page = await openMessages(await openDevice(maya));
   await updateDeviceSettings(page, { airplaneMode: true });
   await captureScreen(page, 'messages-empty-offline');
 });
@@ -68,7 +68,7 @@ test('reports', async ({ server, openDevice }) => {
     text: 'Selling a lawn mower, barely used. Best offer by Sunday.',
   });
   await ada.api.reportMessage(message.id);
-  const page = await openCircleTab(await openDevice(maya));
+  const page = await openCircle(await openDevice(maya));
   await expect(page.getByText('1 reported message')).toBeVisible();
   await updateDeviceSettings(page, { airplaneMode: true });
   await pressButtons(page, 'Review');

@@ -5,8 +5,8 @@ import {
   letDogOut,
 } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { pressButtons } from '../support/controls';
 import { expect, updateDeviceSettings } from '../support/fixtures';
-import { pressButton } from '../support/home';
 import { getNotification, test } from '../support/notifications';
 
 test('notification permission', async ({ server, openDevice }) => {
@@ -16,11 +16,11 @@ test('notification permission', async ({ server, openDevice }) => {
   await expect(page.getByRole('button', { name: 'Turn on' })).toBeVisible();
   await captureScreen(page, 'notifications-invitation');
 
-  await pressButton(page, 'Turn on');
+  await pressButtons(page, 'Turn on');
   await captureScreen(page, 'notifications-explainer');
 
   page.on('dialog', dialog => dialog.dismiss());
-  await pressButton(page, 'Turn on notifications');
+  await pressButtons(page, 'Turn on notifications');
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
   await captureScreen(page, 'notifications-denied');
 });

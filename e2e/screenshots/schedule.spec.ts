@@ -7,7 +7,8 @@ import {
 } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test, updateDeviceSettings } from '../support/fixtures';
-import { createTestPlan, openSchedule, setStartTime } from '../support/plans';
+import { openSchedule } from '../support/navigation';
+import { createTestPlan, setStartTime } from '../support/plans';
 
 async function captureSheet(page: Page, buttonName: string | RegExp, name: string) {
   await page.getByRole('button', { name: buttonName }).first().click();

@@ -1,7 +1,7 @@
 import { createTestHousehold } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { pressButtons } from '../support/controls';
 import { test, updateDeviceSettings } from '../support/fixtures';
-import { pressButtons } from '../support/householdScreens';
 
 const QUIET_HOURS = { quietStart: '22:00', quietEnd: '07:00' };
 

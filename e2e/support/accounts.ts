@@ -5,6 +5,7 @@ import { PASSWORD, TIME_ZONE, type DevServer } from './devServer';
 
 const ORIGIN = { latitude: 45.5231, longitude: -122.6412 };
 const METERS_PER_LATITUDE_DEGREE = 111_195;
+export const ADA = { displayName: 'Ada', name: 'The Okafors', dogNames: ['Rex'] };
 
 export interface Account {
   email: string;
@@ -69,12 +70,7 @@ export async function createLinkedNeighbors(
   { distanceM = 50, dogNames = ['Biscuit'] } = {},
 ) {
   const maya = await createTestHousehold(server, { dogNames });
-  const ada = await createTestHousehold(server, {
-    displayName: 'Ada',
-    name: 'The Okafors',
-    dogNames: ['Rex'],
-    distanceM,
-  });
+  const ada = await createTestHousehold(server, { ...ADA, distanceM });
   const circle = await createTestCircle(maya, ada);
   await maya.api.createTriggerLink({ fromDogId: maya.dogs.Biscuit.id, toDogId: ada.dogs.Rex.id });
   return { maya, ada, circle };
@@ -98,4 +94,17 @@ export async function letDogOut(
 export async function bringDogIn({ api, server }: Account, dogId: string) {
   const at = (await server.getTime()).toISOString();
   return api.changeDogState(dogId, { expected: 'out', target: 'inside', at });
+}
+
+/** Maya organizes Alder Street. Ada (Rex) joined it before Jo (Moose). There are no trigger links. */
+export async function createThreeHouseholds(server: DevServer) {
+  const maya = await createTestHousehold(server);
+  const ada = await createTestHousehold(server, { ...ADA, distanceM: 50 });
+  const jo = await createTestHousehold(server, {
+    displayName: 'Jo',
+    name: 'Corner House',
+    dogNames: ['Moose'],
+    distanceM: 400,
+  });
+  return { maya, ada, jo, circle: await createTestCircle(maya, ada, jo) };
 }

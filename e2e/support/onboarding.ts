@@ -1,11 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { getField, pressButtons, submitField } from './controls';
 import { PASSWORD, type DevServer } from './devServer';
-import { pressButton } from './home';
-
-/** Matches by role, which leaves out the fields of screens lower in the stack. */
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 export function selectMode(page: Page, name: string) {
   return page.getByRole('radio', { name }).click();
@@ -16,33 +11,24 @@ export async function readEmailCode(server: DevServer) {
   return emails.at(-1)!.subject.match(/\d{6}/)![0];
 }
 
-export function expectHome(page: Page, displayName: string) {
-  return expect(page.getByRole('heading', { name: displayName, exact: true })).toBeVisible();
-}
-
 export async function signIn(page: Page, email: string, password = PASSWORD) {
   await getField(page, 'E-mail').fill(email);
   await getField(page, 'Password').fill(password);
-  await pressButton(page, 'Sign in');
+  await pressButtons(page, 'Sign in');
 }
 
 export async function requestCode(page: Page, email: string, buttonName = 'E-mail me a code') {
   await getField(page, 'E-mail').fill(email);
-  await pressButton(page, buttonName);
+  await pressButtons(page, buttonName);
   await page.getByRole('heading', { name: 'Check your e-mail' }).waitFor();
 }
 
 export async function signUp(page: Page, email: string) {
-  await pressButton(page, 'Create an account');
+  await pressButtons(page, 'Create an account');
   await page.getByRole('heading', { name: 'Create an account' }).waitFor();
   await getField(page, 'E-mail').fill(email);
   await getField(page, 'Password').fill(PASSWORD);
-  await pressButton(page, 'Create account');
-}
-
-export async function submitField(page: Page, name: string, value: string) {
-  await getField(page, name).fill(value);
-  await getField(page, name).press('Enter');
+  await pressButtons(page, 'Create account');
 }
 
 /** Signs up and completes steps 1 and 2. Without coordinates, the pin is the device's location. */
@@ -54,12 +40,12 @@ export async function signUpWithHousehold(
   await submitField(page, 'Display name', displayName);
   await submitField(page, 'Household name', name);
   if (coordinates) {
-    await pressButton(page, 'Paste coordinates');
+    await pressButtons(page, 'Paste coordinates');
     await submitField(page, 'Coordinates or Plus Code', coordinates);
   } else {
-    await pressButton(page, 'Use my location');
+    await pressButtons(page, 'Use my location');
   }
-  await pressButton(page, 'Continue');
+  await pressButtons(page, 'Continue');
   await page.getByLabel('Step 3 of 3').waitFor();
 }
 

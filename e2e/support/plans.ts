@@ -17,11 +17,6 @@ export function createTestPlan(
   });
 }
 
-export async function openSchedule(page: Page): Promise<Page> {
-  await page.getByRole('tab', { name: 'Schedule' }).click();
-  return page;
-}
-
 export async function setStartTime(page: Page, time: string) {
   await page.getByRole('button', { name: /^Start \d/ }).click();
   await page.getByLabel('Time', { exact: true }).fill(time);

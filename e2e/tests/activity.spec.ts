@@ -5,8 +5,9 @@ import {
   letDogOut,
   type TestHousehold,
 } from '../support/accounts';
+import { pressButtons } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { openHousehold, pressButtons } from '../support/householdScreens';
+import { openHousehold } from '../support/navigation';
 
 async function recordOuting(household: TestHousehold, durationSeconds: number) {
   await letDogOut(household, household.dogs.Biscuit.id);

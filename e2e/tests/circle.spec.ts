@@ -1,31 +1,31 @@
 import type { Route } from '@playwright/test';
 import { formatCode } from '../../src/utils/codes';
-import { letDogOut } from '../support/accounts';
-import { createThreeHouseholds, openCircleTab, openThread } from '../support/circles';
+import { createThreeHouseholds, letDogOut } from '../support/accounts';
+import { pressButtons } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { pressButtons } from '../support/householdScreens';
+import { openCircle, openMessages } from '../support/navigation';
 
 test('acceptance 10: a removed household no longer sees the circle', async ({
   server,
   openDevice,
 }) => {
   const { maya, ada } = await createThreeHouseholds(server);
-  const adaPage = await openThread(await openDevice(ada));
-  const mayaPage = await openCircleTab(await openDevice(maya));
+  const adaPage = await openMessages(await openDevice(ada));
+  const mayaPage = await openCircle(await openDevice(maya));
 
   await pressButtons(mayaPage, 'Options for The Okafors', 'Remove from circle', 'Remove household');
 
   await expect(mayaPage.getByText('Circle · 2 households')).toBeVisible();
   await expect(adaPage.getByText('You’re no longer in this circle')).toBeVisible();
   await pressButtons(adaPage, 'Go back');
-  await openCircleTab(adaPage);
+  await openCircle(adaPage);
   await expect(adaPage.getByText('You’re not in a circle')).toBeVisible();
 });
 
 test('a trigger link set from a dog’s row causes a conflict', async ({ server, openDevice }) => {
   const { maya, ada } = await createThreeHouseholds(server);
   await letDogOut(ada, ada.dogs.Rex.id);
-  const page = await openCircleTab(await openDevice(maya));
+  const page = await openCircle(await openDevice(maya));
 
   await pressButtons(page, /^Rex Out/);
   await page.getByRole('checkbox', { name: 'Biscuit reacts to Rex' }).click();
@@ -40,7 +40,7 @@ test('a trigger link that fails after its sheet has closed shows an error', asyn
   openDevice,
 }) => {
   const { maya } = await createThreeHouseholds(server);
-  const page = await openCircleTab(await openDevice(maya));
+  const page = await openCircle(await openDevice(maya));
   const pendingRoute = new Promise<Route>(resolve => page.route('**/trigger-links', resolve));
   await pressButtons(page, /^Rex/);
   await page.getByRole('checkbox', { name: 'Biscuit reacts to Rex' }).click();
@@ -56,7 +56,7 @@ test('switches to a circle that has unread messages', async ({ server, openDevic
   const birchLane = await jo.api.createCircle({ name: 'Birch Lane' });
   await maya.api.joinCircle({ code: birchLane.inviteCode! });
   await jo.api.createMessage(birchLane.id, { text: 'Welcome' });
-  const page = await openCircleTab(await openDevice(maya));
+  const page = await openCircle(await openDevice(maya));
 
   await pressButtons(page, /Alder Street$/);
   await page.getByRole('radio', { name: 'Birch Lane 1 unread' }).click();
@@ -70,7 +70,7 @@ test('the household that the leave sheet names becomes the organizer', async ({
   openDevice,
 }) => {
   const { maya, ada } = await createThreeHouseholds(server);
-  const page = await openCircleTab(await openDevice(maya));
+  const page = await openCircle(await openDevice(maya));
   await pressButtons(page, 'Manage circles', 'Leave circle');
   await expect(page.getByText('The Okafors will become the organizer')).toBeVisible();
 
@@ -83,7 +83,7 @@ test('the household that the leave sheet names becomes the organizer', async ({
 
 test('the organizer renames the circle', async ({ server, openDevice }) => {
   const { maya } = await createThreeHouseholds(server);
-  const page = await openCircleTab(await openDevice(maya));
+  const page = await openCircle(await openDevice(maya));
 
   await pressButtons(page, 'Manage circles', 'Rename circle');
   await page.getByLabel('Circle name').fill('Alder Loop');
@@ -94,7 +94,7 @@ test('the organizer renames the circle', async ({ server, openDevice }) => {
 
 test('the organizer replaces the invite code', async ({ server, openDevice }) => {
   const { maya, circle } = await createThreeHouseholds(server);
-  const page = await openCircleTab(await openDevice(maya));
+  const page = await openCircle(await openDevice(maya));
 
   await pressButtons(page, 'Manage circles', 'Get a new code', 'Replace code');
 
@@ -105,7 +105,7 @@ test('the organizer replaces the invite code', async ({ server, openDevice }) =>
 
 test('"Share code" shares a sentence, the code and the link', async ({ server, openDevice }) => {
   const { maya, circle } = await createThreeHouseholds(server);
-  const page = await openCircleTab(await openDevice(maya));
+  const page = await openCircle(await openDevice(maya));
 
   await pressButtons(page, 'Share code');
 
@@ -118,7 +118,7 @@ test('"Share code" shares a sentence, the code and the link', async ({ server, o
 
 test('the QR sheet shows the invitation link', async ({ server, openDevice }) => {
   const { maya, circle } = await createThreeHouseholds(server);
-  const page = await openCircleTab(await openDevice(maya));
+  const page = await openCircle(await openDevice(maya));
 
   await pressButtons(page, 'Show QR code');
 

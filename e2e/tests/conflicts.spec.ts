@@ -1,6 +1,8 @@
 import { bringDogIn, createLinkedNeighbors, letDogOut } from '../support/accounts';
+import { pressButtons } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getDogCard, getStatusCard, pressButton } from '../support/home';
+import { getDogCard, getStatusCard } from '../support/home';
+import { createTestPlan } from '../support/plans';
 
 test('acceptance 4: the conflict sheet lists a trigger dog 150 m away', async ({
   server,
@@ -10,7 +12,7 @@ test('acceptance 4: the conflict sheet lists a trigger dog 150 m away', async ({
   await letDogOut(ada, ada.dogs.Rex.id);
   const page = await openDevice(maya);
 
-  await pressButton(page, 'Let out Biscuit');
+  await pressButtons(page, 'Let out Biscuit');
 
   const sheet = page.getByRole('dialog', { name: 'Rex is outside right now' });
   await expect(sheet).toContainText('The Okafors · 100–300 m');
@@ -26,7 +28,7 @@ test('acceptance 5: a trigger dog 800 m away is neither a conflict nor nearby', 
   const page = await openDevice(maya);
   const response = page.waitForResponse('**/dogs/*/state');
 
-  await pressButton(page, 'Let out Biscuit');
+  await pressButtons(page, 'Let out Biscuit');
 
   expect((await response).status()).toBe(200);
   await expect(getDogCard(page, 'Biscuit')).toContainText('Out');
@@ -39,12 +41,12 @@ test('the open sheet offers "Let out" when the dog comes in', async ({ server, o
   const { maya, ada } = await createLinkedNeighbors(server);
   await letDogOut(ada, ada.dogs.Rex.id);
   const page = await openDevice(maya);
-  await pressButton(page, 'Let out Biscuit');
+  await pressButtons(page, 'Let out Biscuit');
 
   await bringDogIn(ada, ada.dogs.Rex.id);
 
   await expect(page.getByRole('dialog')).toContainText('Rex is marked inside');
-  await pressButton(page, 'Let out');
+  await pressButtons(page, 'Let out');
   await expect(getStatusCard(page)).toContainText('Biscuit is out');
 });
 
@@ -59,11 +61,11 @@ test('both dogs go out through one sheet, and come in with one press', async ({
   const page = await openDevice(maya);
   const adaPage = await openDevice(ada);
 
-  await pressButton(page, 'Let both out');
-  await pressButton(page, 'Go anyway');
+  await pressButtons(page, 'Let both out');
+  await pressButtons(page, 'Go anyway');
   await expect(getStatusCard(adaPage)).toContainText('Biscuit and Olive are out too');
   await advanceClock(2);
-  await pressButton(page, 'Bring both in');
+  await pressButtons(page, 'Bring both in');
 
   const expectedOuting = { endReason: 'manual', overlapOverridden: true };
   await expect
@@ -98,12 +100,7 @@ test('the status card mentions a conflicting plan, and warns 10 minutes before i
   advanceClock,
 }) => {
   const { maya, ada } = await createLinkedNeighbors(server);
-  await ada.api.createPlan({
-    dogId: ada.dogs.Rex.id,
-    startTime: '08:10',
-    durationMin: 15,
-    repeat: 'daily',
-  });
+  await createTestPlan(ada, 'Rex', { startTime: '08:10' });
   const page = await openDevice(maya);
   await expect(getStatusCard(page)).toContainText(/All clear.*Rex plans to go out at 8:10/);
 

@@ -1,6 +1,7 @@
 import { createLinkedNeighbors, createTestHousehold, createTestMember } from '../support/accounts';
+import { pressButtons } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { openHousehold, pressButtons } from '../support/householdScreens';
+import { openHousehold } from '../support/navigation';
 
 test('acceptance 1: the first dog appears on Home as Inside', async ({ server, openDevice }) => {
   const page = await openDevice(await createTestHousehold(server, { dogNames: [] }));

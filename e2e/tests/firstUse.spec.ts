@@ -1,18 +1,19 @@
 import type { Page } from '@playwright/test';
+import { getField, pressButtons, submitField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getDogCard, getStatusCard, pressButton } from '../support/home';
-import { selectMode, signUpWithHousehold, submitField, getField } from '../support/onboarding';
+import { getDogCard, getStatusCard } from '../support/home';
+import { selectMode, signUpWithHousehold } from '../support/onboarding';
 
 async function addDog(page: Page, name: string, reactivity: 'low' | 'high') {
-  await pressButton(page, 'Add a dog');
+  await pressButtons(page, 'Add a dog');
   await getField(page, 'Name').fill(name);
   await page.getByLabel('Reactivity').selectOption(reactivity);
-  await pressButton(page, 'Save');
+  await pressButtons(page, 'Save');
 }
 
 async function shareCircleInvitation(page: Page) {
   await page.getByRole('tab', { name: 'Circle' }).click();
-  await pressButton(page, 'Share code');
+  await pressButtons(page, 'Share code');
   await page.getByRole('tab', { name: 'Home' }).click();
   return page.evaluate(() => navigator.clipboard.readText());
 }
@@ -31,11 +32,11 @@ test('two new households share a circle, and one is warned about the other’s d
   await selectMode(mayaPage, 'Join a circle');
   await submitField(mayaPage, 'Circle code', invitation);
   await addDog(mayaPage, 'Biscuit', 'low');
-  await pressButton(mayaPage, 'Skip');
+  await pressButtons(mayaPage, 'Skip');
 
-  await pressButton(adaPage, 'Let out Rex');
+  await pressButtons(adaPage, 'Let out Rex');
   await expect(getStatusCard(mayaPage)).toContainText('Rex');
-  await pressButton(mayaPage, 'Let out Biscuit');
+  await pressButtons(mayaPage, 'Let out Biscuit');
 
   const conflictSheet = mayaPage.getByRole('dialog', { name: 'Rex is outside right now' });
   await expect(conflictSheet).toContainText('The Okafors · under 100 m');

@@ -1,7 +1,8 @@
 import { formatCode } from '../../src/utils/codes';
 import { createTestHousehold, createTestMember, type Account } from '../support/accounts';
+import { pressButtons } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { openHousehold, pressButtons } from '../support/householdScreens';
+import { openHousehold } from '../support/navigation';
 
 async function getHousehold(account: Account) {
   return (await account.api.getSnapshot())?.profiles?.household;

@@ -1,9 +1,8 @@
-import { createTestAccount, createTestCircle, createTestHousehold } from '../support/accounts';
+import { ADA, createTestAccount, createTestCircle, createTestHousehold } from '../support/accounts';
+import { pressButtons, submitField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { pressButton } from '../support/home';
-import { expectHome, selectMode, signUpWithHousehold, submitField } from '../support/onboarding';
-
-const ADA = { displayName: 'Ada', name: 'The Okafors', dogNames: ['Rex'] };
+import { expectHome } from '../support/home';
+import { selectMode, signUpWithHousehold } from '../support/onboarding';
 
 test('the link on the server’s page is kept through a restart and sign-up', async ({
   server,
@@ -23,7 +22,7 @@ test('the link on the server’s page is kept through a restart and sign-up', as
   await page.goto(urlWithoutLink.href);
   await signUpWithHousehold(page);
 
-  await pressButton(page, 'Join circle');
+  await pressButtons(page, 'Join circle');
 
   await expectHome(page, 'Maya');
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -37,7 +36,7 @@ test('an accepted invitation leads to marking trigger dogs', async ({ server, op
   const maya = await createTestHousehold(server, { distanceM: 50 });
   const page = await openDevice(maya, { link: `yardlight://join/circle/${circle.inviteCode}` });
 
-  await pressButton(page, 'Join circle');
+  await pressButtons(page, 'Join circle');
 
   await expect(page.getByRole('heading', { name: 'My dog reacts to this dog' })).toBeVisible();
 });
@@ -54,7 +53,7 @@ test('a pasted invitation works like its code', async ({ server, openDevice }) =
 
 test('a circle created from Home opens with its invitation', async ({ server, openDevice }) => {
   const page = await openDevice(await createTestHousehold(server));
-  await pressButton(page, 'Create a circle');
+  await pressButtons(page, 'Create a circle');
 
   await submitField(page, 'Circle name', 'Birch Lane');
 

@@ -1,14 +1,14 @@
-import { createLinkedNeighbors, letDogOut } from '../support/accounts';
-import { createThreeHouseholds, openCircleTab, openThread } from '../support/circles';
+import { createLinkedNeighbors, createThreeHouseholds, letDogOut } from '../support/accounts';
+import { pressButtons } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { pressButtons } from '../support/householdScreens';
+import { openCircle, openMessages } from '../support/navigation';
 
 test('acceptance 9: 281 characters disable sending and show 281/280', async ({
   server,
   openDevice,
 }) => {
   const { maya } = await createLinkedNeighbors(server);
-  const page = await openThread(await openDevice(maya));
+  const page = await openMessages(await openDevice(maya));
   const sendButton = page.getByRole('button', { name: 'Send', exact: true });
   await page.getByRole('textbox').fill('a'.repeat(280));
   await expect(sendButton).toBeEnabled();
@@ -21,9 +21,9 @@ test('acceptance 9: 281 characters disable sending and show 281/280', async ({
 
 test('a direct message reaches its household and not a third', async ({ server, openDevice }) => {
   const { maya, ada, jo, circle } = await createThreeHouseholds(server);
-  const mayaPage = await openThread(await openDevice(maya));
-  const adaPage = await openThread(await openDevice(ada));
-  const joPage = await openThread(await openDevice(jo));
+  const mayaPage = await openMessages(await openDevice(maya));
+  const adaPage = await openMessages(await openDevice(ada));
+  const joPage = await openMessages(await openDevice(jo));
 
   await mayaPage.getByRole('textbox').fill('Your gate is open');
   await pressButtons(mayaPage, 'To: Everyone');
@@ -44,7 +44,7 @@ test('a message whose response was lost leaves no draft to send again', async ({
   openDevice,
 }) => {
   const { maya } = await createLinkedNeighbors(server);
-  const page = await openThread(await openDevice(maya));
+  const page = await openMessages(await openDevice(maya));
   await page.route('**/circles/*/messages', async route => {
     await route.fetch();
     await route.abort();
@@ -62,13 +62,13 @@ test('the organizer deletes a direct message that its recipient reported', async
 }) => {
   const { maya, ada, jo, circle } = await createThreeHouseholds(server);
   await jo.api.createMessage(circle.id, { text: 'Unkind words', toHouseholdId: ada.household.id });
-  const adaPage = await openThread(await openDevice(ada));
+  const adaPage = await openMessages(await openDevice(ada));
   await pressButtons(adaPage, /^Jo: Unkind words/, 'Report to the organizer');
   await expect(adaPage.getByText('The organizer will see this private message')).toBeVisible();
   await pressButtons(adaPage, 'Report message');
   await expect(adaPage.getByRole('button', { name: /Unkind words.*Reported/ })).toBeVisible();
 
-  const mayaPage = await openCircleTab(await openDevice(maya));
+  const mayaPage = await openCircle(await openDevice(maya));
   await pressButtons(mayaPage, 'Review');
   await expect(mayaPage.getByText('Unkind words')).toBeVisible();
   await pressButtons(mayaPage, 'Delete', 'Delete message');
@@ -83,7 +83,7 @@ test('a message on an older page disappears when it is hidden', async ({ server,
   for (let index = 0; index < 54; index++) {
     await senders[index % senders.length].api.createMessage(circle.id, { text: `Number ${index}` });
   }
-  const page = await openThread(await openDevice(maya));
+  const page = await openMessages(await openDevice(maya));
   const oldestMessage = page.getByRole('button', { name: 'Ada: Number 0,' });
   await page.getByText('Number 53').hover();
   await expect(async () => {

@@ -6,14 +6,16 @@ import {
   letDogOut,
   type Account,
 } from '../support/accounts';
+import { pressButtons } from '../support/controls';
 import { expect, updateDeviceSettings } from '../support/fixtures';
-import { pressButton, startWaiting } from '../support/home';
+import { startWaiting } from '../support/home';
 import {
   getNotification,
   isPushEnabled,
   pressNotificationButton,
   test,
 } from '../support/notifications';
+import { createTestPlan } from '../support/plans';
 
 async function listOutingStates({ api }: Account) {
   return (await api.listOutings()).items.map(outing => outing.endReason ?? 'open');
@@ -96,12 +98,7 @@ test('"Let out" on a plan reminder opens the conflict sheet from another tab', a
   advanceClock,
 }) => {
   const { maya, ada } = await createLinkedNeighbors(server);
-  await maya.api.createPlan({
-    dogId: maya.dogs.Biscuit.id,
-    startTime: '08:00',
-    durationMin: 15,
-    repeat: 'daily',
-  });
+  await createTestPlan(maya, 'Biscuit', { startTime: '08:00' });
   await letDogOut(ada, ada.dogs.Rex.id);
   const page = await openRegisteredDevice(maya);
   await page.getByRole('tab', { name: 'Household' }).click();
@@ -120,7 +117,7 @@ test('two dogs go out and come back in three presses, opening the app included',
   const maya = await createTestHousehold(server, { dogNames: ['Biscuit', 'Olive'] });
 
   const page = await openDevice(maya);
-  await pressButton(page, 'Let both out');
+  await pressButtons(page, 'Let both out');
   await page.clock.fastForward(1_000);
   await updateDeviceSettings(page, { isTrayOpen: true });
   await pressNotificationButton(page, 'Biscuit and Olive are outside', 'Bring both in');
@@ -164,10 +161,10 @@ test('allowing notifications from the explainer registers the device', async ({
   const maya = await createTestHousehold(server);
   const page = await openDevice(maya, { settings: { notifications: 'undetermined' } });
   page.on('dialog', dialog => dialog.accept());
-  await pressButton(page, 'Turn on');
+  await pressButtons(page, 'Turn on');
   expect(await isPushEnabled(maya)).toBe(false);
 
-  await pressButton(page, 'Turn on notifications');
+  await pressButtons(page, 'Turn on notifications');
 
   await expect.poll(() => isPushEnabled(maya)).toBe(true);
 });

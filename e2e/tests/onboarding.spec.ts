@@ -4,15 +4,16 @@ import {
   createTestHousehold,
   createTestMember,
 } from '../support/accounts';
+import { pressButtons, submitField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getDogCard, pressButton } from '../support/home';
-import { panMap, selectMode, signUpWithHousehold, submitField } from '../support/onboarding';
+import { getDogCard } from '../support/home';
+import { panMap, selectMode, signUpWithHousehold } from '../support/onboarding';
 
 test('a new user who skips the circle reaches Home', async ({ openDevice }) => {
   const page = await openDevice();
   await signUpWithHousehold(page);
 
-  await pressButton(page, 'Skip for now');
+  await pressButtons(page, 'Skip for now');
 
   await expect(page.getByText('Join or create a neighbor circle')).toBeVisible();
 });
@@ -41,15 +42,15 @@ test('the pin is placed by hand when location is denied', async ({ server, openD
   const maya = await createTestAccount(server, 'Maya');
   const page = await openDevice(maya, { settings: { location: 'denied' } });
   await submitField(page, 'Household name', 'The Lindqvists');
-  await pressButton(page, 'Use my location');
+  await pressButtons(page, 'Use my location');
   await expect(page.getByText('Location is off for Yardlight')).toBeVisible();
 
   await panMap(page);
   await expect(page.getByRole('button', { name: 'Continue' })).toBeDisabled();
   while (await page.getByText('Zoom in until you can see your street').isVisible()) {
-    await pressButton(page, 'Zoom in');
+    await pressButtons(page, 'Zoom in');
   }
-  await pressButton(page, 'Continue');
+  await pressButtons(page, 'Continue');
 
   await expect(page.getByLabel('Step 3 of 3')).toBeVisible();
   expect((await maya.api.getSnapshot())?.profiles?.household).toMatchObject({

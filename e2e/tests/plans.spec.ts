@@ -1,6 +1,7 @@
 import { createLinkedNeighbors } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { createTestPlan, openSchedule, setStartTime } from '../support/plans';
+import { openSchedule } from '../support/navigation';
+import { createTestPlan, setStartTime } from '../support/plans';
 
 test('acceptance 7: a plan that overlaps a trigger dog warns, and saves after a confirmation', async ({
   server,

@@ -1,7 +1,7 @@
 import { createTestHousehold, logInAccount, type Account } from '../support/accounts';
+import { pressButtons } from '../support/controls';
 import { PASSWORD } from '../support/devServer';
 import { expect, test } from '../support/fixtures';
-import { pressButtons } from '../support/householdScreens';
 
 function pollUser(account: Account) {
   return expect.poll(async () => (await account.api.getSnapshot())?.profiles?.user);

@@ -1,14 +1,8 @@
 import { createTestHousehold, logInAccount } from '../support/accounts';
+import { getField, pressButtons, submitField } from '../support/controls';
 import { expect, test, updateDeviceSettings } from '../support/fixtures';
-import { getDogCard, pressButton } from '../support/home';
-import {
-  expectHome,
-  getField,
-  readEmailCode,
-  requestCode,
-  signIn,
-  submitField,
-} from '../support/onboarding';
+import { expectHome, getDogCard } from '../support/home';
+import { readEmailCode, requestCode, signIn } from '../support/onboarding';
 
 test('a household without a circle signs in on a new phone to Home', async ({
   server,
@@ -48,7 +42,7 @@ test('a second request within a minute leads to the first code', async ({ server
   const page = await openDevice();
   await requestCode(page, 'maya@example.com');
   const code = await readEmailCode(server);
-  await pressButton(page, 'Back');
+  await pressButtons(page, 'Back');
 
   await requestCode(page, 'maya@example.com');
   await getField(page, '6-digit code').fill(code);
@@ -75,7 +69,7 @@ test('a queued state change survives an expired session', async ({ server, openD
   const page = await openDevice(deviceSession);
   await expectHome(page, 'Maya');
   await updateDeviceSettings(page, { airplaneMode: true });
-  await pressButton(page, 'Let out Biscuit');
+  await pressButtons(page, 'Let out Biscuit');
   await maya.api.logOut(deviceSession.token);
   await updateDeviceSettings(page, { airplaneMode: false });
   await expect(page.getByText('we’ll send your 1 saved tap')).toBeVisible();

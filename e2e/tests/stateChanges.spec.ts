@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createLinkedNeighbors, createTestMember, letDogOut } from '../support/accounts';
+import { pressButtons } from '../support/controls';
 import { expect, test, updateDeviceSettings } from '../support/fixtures';
-import { getDogCard, getStatusCard, pressButton } from '../support/home';
+import { getDogCard, getStatusCard } from '../support/home';
 
 const STATE_CHANGE_URL = '**/dogs/*/state';
 /** The app adds its estimated offset from the server's clock to the time of a press. */
@@ -38,7 +39,7 @@ test('acceptance 2: a let-out starts at 0:00 and reaches a second member', async
   await expect(getDogCard(mayaPage, 'Biscuit')).toContainText('Inside');
   await mayaPage.clock.setFixedTime(await server.getTime());
 
-  await pressButton(mayaPage, 'Let out Biscuit');
+  await pressButtons(mayaPage, 'Let out Biscuit');
 
   await expect(mayaPage.getByRole('timer')).toHaveText('0:00');
   await expect(getDogCard(mayaPage, 'Biscuit')).toContainText('Out · You');
@@ -54,7 +55,7 @@ test('acceptance 6: a dog returns automatically after autoReturnMin', async ({
   await maya.api.updateUser({ autoReturnMin: 10 });
   const page = await openDevice(maya);
   const acknowledgement = page.waitForResponse(STATE_CHANGE_URL);
-  await pressButton(page, 'Let out Biscuit');
+  await pressButtons(page, 'Let out Biscuit');
   await acknowledgement;
 
   await advanceClock(10);
@@ -77,7 +78,7 @@ test('acceptance 8: an offline bring-in is pending, then ends the outing at the 
   const pressTime = await server.getTime();
   await page.clock.setFixedTime(pressTime);
 
-  await pressButton(page, 'Bring in Biscuit');
+  await pressButtons(page, 'Bring in Biscuit');
 
   await expect(getDogCard(page, 'Biscuit')).toContainText(/Inside.*Pending/);
   await page.clock.setSystemTime(await server.advanceClock(5 * 60));
@@ -100,7 +101,7 @@ test('acceptance 12: two simultaneous bring-ins end one outing without an error'
   const pages = [await openDevice(maya), await openDevice(await createTestMember(maya))];
   const releaseFunctions = await Promise.all(pages.map(holdStateChanges));
   for (const page of pages) {
-    await pressButton(page, 'Bring in Biscuit');
+    await pressButtons(page, 'Bring in Biscuit');
     await expect(page.getByText('Pending')).toBeVisible();
   }
 
@@ -119,7 +120,7 @@ test('a press changes the card while its request is held', async ({ server, open
   const page = await openDevice(maya);
   await holdStateChanges(page);
 
-  await pressButton(page, 'Let out Biscuit');
+  await pressButtons(page, 'Let out Biscuit');
 
   await expect(getDogCard(page, 'Biscuit')).toContainText('Out · You');
   const snapshot = await maya.api.getSnapshot();
@@ -136,7 +137,7 @@ test("a neighbor's let-out arrives through the socket while the poll is stopped"
   await expect(getStatusCard(page)).toContainText('All clear');
   await pauseClock(page, await server.getTime());
 
-  await pressButton(adaPage, 'Let out Rex');
+  await pressButtons(adaPage, 'Let out Rex');
 
   await expect(getStatusCard(page)).toContainText('Rex is out');
 });
@@ -149,7 +150,7 @@ test('the app opens from its cache with no network and keeps its queue', async (
   const page = await openDevice(maya);
   await expect(getStatusCard(page)).toContainText('All clear');
   await updateDeviceSettings(page, { airplaneMode: true });
-  await pressButton(page, 'Let out Biscuit');
+  await pressButtons(page, 'Let out Biscuit');
   await expect(page.getByText('Pending')).toBeVisible();
 
   await page.reload();

@@ -4,8 +4,9 @@ import {
   letDogOut,
   type TestHousehold,
 } from '../support/accounts';
-import { test as baseTest, expect } from '../support/fixtures';
-import { getDogCard, getStatusCard, pressButton } from '../support/home';
+import { pressButtons } from '../support/controls';
+import { expect, test as baseTest } from '../support/fixtures';
+import { getDogCard, getStatusCard } from '../support/home';
 
 const test = baseTest.extend<{ households: Record<'maya' | 'ada', TestHousehold> }>({
   /** Of Maya's Biscuit and Olive, only Biscuit conflicts with Ada's Rex. */
@@ -50,7 +51,7 @@ test('a bring-in shows the waiting neighbor’s turn while the sync is stalled',
   await expect(getStatusCard(page)).toContainText('Rex is waiting');
   await page.route('**/sync*', () => {});
 
-  await pressButton(page, 'Bring in Biscuit');
+  await pressButtons(page, 'Bring in Biscuit');
 
   await expect(getStatusCard(page)).toContainText('Rex is next');
 });
@@ -61,7 +62,7 @@ test('a press on "Go anyway" lets the dog out when the conflict ends during it',
 }) => {
   await letDogOut(ada, ada.dogs.Rex.id);
   const page = await openDevice(maya);
-  await pressButton(page, 'Let out Biscuit');
+  await pressButtons(page, 'Let out Biscuit');
   await page.getByRole('button', { name: 'Go anyway' }).hover({ position: { x: 40, y: 27 } });
 
   await page.mouse.down();

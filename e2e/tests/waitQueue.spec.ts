@@ -5,8 +5,9 @@ import {
   letDogOut,
   type TestHousehold,
 } from '../support/accounts';
-import { test as baseTest, expect } from '../support/fixtures';
-import { getDogCard, getStatusCard, pressButton, startWaiting } from '../support/home';
+import { pressButtons } from '../support/controls';
+import { expect, test as baseTest } from '../support/fixtures';
+import { getDogCard, getStatusCard, startWaiting } from '../support/home';
 
 const test = baseTest.extend<{ households: Record<'maya' | 'ada' | 'jo', TestHousehold> }>({
   /** Maya's Biscuit, Ada's Rex and Jo's Luna all conflict with each other. Rex is out. */
@@ -66,7 +67,7 @@ test('taking the turn makes the following dog next', async ({
   await bringDogIn(ada, ada.dogs.Rex.id);
   const page = await openDevice(maya);
 
-  await pressButton(page, 'Let out');
+  await pressButtons(page, 'Let out');
 
   await expect(getStatusCard(page)).toContainText('Luna is waiting');
   await expect(getStatusCard(await openDevice(jo))).toContainText('Luna is next');
@@ -98,7 +99,7 @@ test('"Stop waiting" moves the following dog up', async ({
   await expect(getStatusCard(joPage)).toContainText('Biscuit is next');
   const page = await openDevice(maya);
 
-  await pressButton(page, 'Stop waiting');
+  await pressButtons(page, 'Stop waiting');
 
   await expect(getStatusCard(page)).toContainText('Rex is out');
   await expect(getStatusCard(joPage)).toContainText('Luna is next');

@@ -13,7 +13,7 @@ async function pressNotification(store, type) {
   });
 }
 
-async function renderApp(runtime) {
+async function mountApp(runtime) {
   render(<App runtime={runtime} />);
   await act(() => advanceClock());
 }
@@ -26,7 +26,7 @@ test('a press before the first render opens its screen', async () => {
   const { runtime, store } = await createTestRuntime();
   await pressNotification(store, 'memberJoined');
 
-  await renderApp(runtime);
+  await mountApp(runtime);
 
   expect(getSelectedTab('Household')).toBeOnTheScreen();
 });
@@ -36,7 +36,7 @@ test('a press waits for the first snapshot', async () => {
   const { runtime, store } = await createTestRuntime({
     responses: { 'GET /sync': response.promise },
   });
-  await renderApp(runtime);
+  await mountApp(runtime);
   await pressNotification(store, 'message');
 
   response.resolve({ body: { ...createSnapshot(), cursor: 'cursor-1' } });
@@ -47,7 +47,7 @@ test('a press waits for the first snapshot', async () => {
 
 test('a report opens the reports of its circle', async () => {
   const { runtime, store, server } = await createTestRuntime();
-  await renderApp(runtime);
+  await mountApp(runtime);
 
   await pressNotification(store, 'report');
   await act(() => advanceClock());
@@ -57,7 +57,7 @@ test('a report opens the reports of its circle', async () => {
 
 test('a notification about a dog returns to Home from a pushed screen', async () => {
   const { runtime, store } = await createTestRuntime();
-  await renderApp(runtime);
+  await mountApp(runtime);
   await pressNotification(store, 'message');
 
   await pressNotification(store, 'stillOut');

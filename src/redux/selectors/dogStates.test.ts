@@ -1,9 +1,6 @@
 import { createTestRuntime } from '../../../test/createTestRuntime';
-import {
-  createNeighbor,
-  createNeighborDog,
-  createNeighborOutState,
-} from '../../../test/fixtures/records';
+import { createNeighborWithDog, NO_CONFLICT } from '../../../test/fixtures/neighbors';
+import { createNeighbor, createNeighborOutState } from '../../../test/fixtures/records';
 import { createSnapshot } from '../../../test/fixtures/snapshot';
 import { letDogsOut } from '../thunks/stateChanges';
 import { selectNeighbors } from './circles';
@@ -15,11 +12,6 @@ import {
 } from './dogStates';
 import { selectWaitRequests } from './waitRequests';
 
-function createNeighborWithDog(name, distanceBand = 'under100') {
-  const dog = createNeighborDog({ id: name, name, conflictingDogIds: [] });
-  return createNeighbor({ id: `household-${name}`, distanceBand, dogs: [dog] });
-}
-
 function createOutSnapshot(neighbors, outDogIds) {
   return createSnapshot({
     neighbors,
@@ -29,14 +21,14 @@ function createOutSnapshot(neighbors, outDogIds) {
 
 test('lists the dogs that are out within 500 m by band, then name', async () => {
   const neighbors = [
-    createNeighborWithDog('Abby', '300to500'),
-    createNeighborWithDog('Zed'),
-    createNeighborWithDog('Moose'),
-    createNeighborWithDog('Luna'),
-    createNeighborWithDog('Pip', 'over500'),
+    createNeighborWithDog('Abby', NO_CONFLICT, '300to500'),
+    createNeighborWithDog('Zed', NO_CONFLICT, 'under100'),
+    createNeighborWithDog('Moose', NO_CONFLICT, 'under100'),
+    createNeighborWithDog('Luna', NO_CONFLICT, 'under100'),
+    createNeighborWithDog('Pip', NO_CONFLICT, 'over500'),
   ];
   const { store } = await createTestRuntime({
-    snapshot: createOutSnapshot(neighbors, ['Abby', 'Zed', 'Moose', 'Pip']),
+    snapshot: createOutSnapshot(neighbors, ['abby', 'zed', 'moose', 'pip']),
   });
 
   expect(selectNearbyDogs(store.getState()).map(dog => dog.dogName)).toEqual([
@@ -57,14 +49,16 @@ test.each([
   async (_name, selector) => {
     const neighbors = [
       createNeighbor(),
-      ...Array.from({ length: 249 }, (_, index) => createNeighborWithDog(`Dog ${index}`)),
+      ...Array.from({ length: 249 }, (_, index) =>
+        createNeighborWithDog(`Dog ${index}`, NO_CONFLICT, 'under100'),
+      ),
     ];
     const { store, publishSnapshot } = await createTestRuntime({
       snapshot: createOutSnapshot(neighbors, ['rex']),
     });
     const previousResult = selector(store.getState());
 
-    await publishSnapshot(createOutSnapshot(neighbors, ['rex', 'Dog 7']));
+    await publishSnapshot(createOutSnapshot(neighbors, ['rex', 'dog 7']));
 
     expect(selectNearbyDogs(store.getState())).toHaveLength(2);
     expect(selector(store.getState())).toBe(previousResult);

@@ -8,7 +8,7 @@ import {
 } from '../../../test/fixtures/records';
 import { createSnapshot } from '../../../test/fixtures/snapshot';
 import { renderScreen } from '../../../test/renderScreen';
-import { pullToRefresh } from '../../../test/userActions';
+import { pressTexts, pullToRefresh } from '../../../test/userActions';
 import { MINUTE_MS } from '../../utils/duration';
 import { CircleScreen } from './CircleScreen';
 
@@ -24,13 +24,12 @@ const ONE_REPORT = { body: { items: [{ message: createMessage(), reportCount: 2 
 
 const renderCircle = (overrides = {}, options = {}) =>
   renderScreen(CircleScreen, { snapshot: createSnapshot(overrides), ...options });
-const pressText = text => fireEvent.press(screen.getByText(text));
 
 describe('states', () => {
   test('offers to join when there is no circle', async () => {
     const { getCurrentRoute } = await renderCircle({ circles: [], neighbors: [] });
 
-    pressText('Enter a code');
+    pressTexts('Enter a code');
 
     expect(getCurrentRoute()).toMatchObject({ name: 'AddCircle', params: { mode: 'join' } });
   });
@@ -61,7 +60,7 @@ describe('states', () => {
   test('links the admin to the home pin when every neighbor is over 500 m away', async () => {
     const { getCurrentRoute } = await renderCircle({ neighbors: [DISTANT_NEIGHBOR] });
 
-    pressText('Check pin');
+    pressTexts('Check pin');
 
     expect(getCurrentRoute().name).toBe('HouseholdEditor');
   });
@@ -91,7 +90,7 @@ describe('trigger links', () => {
 
   test('deletes a link when its checkbox is cleared', async () => {
     const { server, advanceClock } = await renderCircle();
-    pressText('Inside · Biscuit reacts to Rex');
+    pressTexts('Inside · Biscuit reacts to Rex');
 
     fireEvent.press(screen.getByLabelText('Biscuit reacts to Rex'));
     await advanceClock();
@@ -101,7 +100,7 @@ describe('trigger links', () => {
 
   test('reverts the checkbox and shows the error when saving fails', async () => {
     const { advanceClock } = await renderCircle();
-    pressText('Rex');
+    pressTexts('Rex');
 
     fireEvent.press(screen.getByLabelText('Olive reacts to Rex'));
     await advanceClock();
@@ -151,29 +150,29 @@ describe('management', () => {
       circles: [createCircle({ householdIds: ['lindqvists', 'corner', 'okafors'] })],
       neighbors: [createNeighbor(), CORNER_HOUSE],
     });
-    pressText('Alder Street');
+    pressTexts('Alder Street');
 
-    pressText('Leave circle');
+    pressTexts('Leave circle');
 
     expect(screen.getByText(/Corner House will become the organizer/)).toBeOnTheScreen();
   });
 
   test('warns the last household that leaving deletes the circle', async () => {
     await renderCircle({ circles: [createCircle({ householdIds: ['lindqvists'] })] });
-    pressText('Alder Street');
+    pressTexts('Alder Street');
 
-    pressText('Leave circle');
+    pressTexts('Leave circle');
 
     expect(screen.getByText(/the circle and its messages will be deleted/)).toBeOnTheScreen();
   });
 
   test('keeps the typed name when renaming fails', async () => {
     const { advanceClock } = await renderCircle();
-    pressText('Alder Street');
-    pressText('Rename circle');
+    pressTexts('Alder Street');
+    pressTexts('Rename circle');
     fireEvent.changeText(screen.getByLabelText('Circle name'), 'Alder Loop');
 
-    pressText('Save name');
+    pressTexts('Save name');
     await advanceClock();
 
     expect(screen.getByText('No connection, try again')).toBeOnTheScreen();
@@ -185,7 +184,7 @@ describe('management', () => {
       circles: [1, 2, 3, 4, 5].map(index => createCircle({ id: `circle-${index}` })),
     });
 
-    pressText('Manage circles');
+    pressTexts('Manage circles');
 
     expect(screen.getByText(/up to 5 circles/)).toBeOnTheScreen();
     expect(screen.queryByText('Create a circle')).toBeNull();
@@ -193,9 +192,9 @@ describe('management', () => {
 
   test('closes the sheet when it opens another screen', async () => {
     await renderCircle();
-    pressText('Manage circles');
+    pressTexts('Manage circles');
 
-    pressText('Create a circle');
+    pressTexts('Create a circle');
 
     expect(screen.queryByText('Your circles', { includeHiddenElements: true })).toBeNull();
   });

@@ -3,6 +3,7 @@ import { createProblemResponse } from '../../../test/fakes/fakeServer';
 import { createDog, createNeighbor } from '../../../test/fixtures/records';
 import { createSnapshot } from '../../../test/fixtures/snapshot';
 import { renderScreen } from '../../../test/renderScreen';
+import { fillField, pressControl } from '../../../test/userActions';
 import { DogEditorScreen } from './DogEditorScreen';
 
 const RESPONSES = {
@@ -10,32 +11,23 @@ const RESPONSES = {
   'PATCH /dogs/biscuit': ({ body }) => ({ body: createDog(body) }),
 };
 
-async function renderEditor({ dogId, snapshot, isOffline } = {}) {
-  const fixture = await renderScreen(DogEditorScreen, {
+function renderEditor({ dogId, snapshot, isOffline } = {}) {
+  return renderScreen(DogEditorScreen, {
     params: { dogId },
     responses: RESPONSES,
     snapshot,
     isOffline,
   });
-  async function pressButton(name) {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await fixture.advanceClock();
-  }
-  return { ...fixture, pressButton };
-}
-
-function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 describe('a new dog', () => {
   test('is created with the entered values', async () => {
-    const { server, pressButton } = await renderEditor();
+    const { server } = await renderEditor();
 
-    fillField('Name', ' Pip ');
+    await fillField('Name', ' Pip ');
     fireEvent.press(screen.getByLabelText('pointed ears'));
     fireEvent.press(screen.getByLabelText('gray coat'));
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(server.getWrites()).toMatchObject([
       {
@@ -52,20 +44,20 @@ describe('a new dog', () => {
   });
 
   test('requires a name', async () => {
-    const { server, pressButton } = await renderEditor();
+    const { server } = await renderEditor();
 
-    fillField('Name', '  ');
-    await pressButton('Save');
+    await fillField('Name', '  ');
+    await pressControl('Save');
 
     expect(screen.getByText('Enter your dog’s name')).toBeOnTheScreen();
     expect(server.getWrites()).toEqual([]);
   });
 
   test('replaces the editor with trigger setup when a neighbor’s dog is in range', async () => {
-    const { server, navigation, pressButton } = await renderEditor();
+    const { server, navigation } = await renderEditor();
 
-    fillField('Name', 'Pip');
-    await pressButton('Save');
+    await fillField('Name', 'Pip');
+    await pressControl('Save');
 
     const dogId = server.getWrites()[0].body.id;
     expect(navigation.getRootState().routes).toMatchObject([
@@ -76,32 +68,32 @@ describe('a new dog', () => {
 
   test('goes back when every neighbor is out of range', async () => {
     const snapshot = createSnapshot({ neighbors: [createNeighbor({ distanceBand: 'over500' })] });
-    const { getCurrentRoute, pressButton } = await renderEditor({ snapshot });
+    const { getCurrentRoute } = await renderEditor({ snapshot });
 
-    fillField('Name', 'Pip');
-    await pressButton('Save');
+    await fillField('Name', 'Pip');
+    await pressControl('Save');
 
     expect(getCurrentRoute().name).toBe('Previous');
   });
 
   test('keeps its id across retries', async () => {
-    const { server, pressButton } = await renderEditor();
+    const { server } = await renderEditor();
     server.setResponseOnce('POST /dogs', createProblemResponse(500, 'internal'));
 
-    fillField('Name', 'Pip');
-    await pressButton('Save');
-    await pressButton('Save');
+    await fillField('Name', 'Pip');
+    await pressControl('Save');
+    await pressControl('Save');
 
     const [firstRequest, secondRequest] = server.getWrites();
     expect(secondRequest.body.id).toBe(firstRequest.body.id);
   });
 
   test('is updated when a repeated create returns older values', async () => {
-    const { server, pressButton } = await renderEditor();
+    const { server } = await renderEditor();
     server.setResponse('POST /dogs', ({ body }) => ({ body: createDog({ ...body, name: 'Pip' }) }));
 
-    fillField('Name', 'Pippa');
-    await pressButton('Save');
+    await fillField('Name', 'Pippa');
+    await pressControl('Save');
 
     expect(server.getWrites()[1].body).toEqual({ name: 'Pippa' });
   });
@@ -109,67 +101,67 @@ describe('a new dog', () => {
 
 describe('an existing dog', () => {
   test('sends only the edited fields, also after another member’s change', async () => {
-    const { server, publishSnapshot, pressButton } = await renderEditor({ dogId: 'biscuit' });
+    const { server, publishSnapshot } = await renderEditor({ dogId: 'biscuit' });
     await publishSnapshot(createSnapshot({ dogs: [createDog({ reactivity: 'high' })] }));
 
-    fillField('Notes', 'Shy');
-    await pressButton('Save');
+    await fillField('Notes', 'Shy');
+    await pressControl('Save');
 
     expect(server.getWrites()[0].body).toEqual({ notes: 'Shy' });
   });
 
   test('closes without a request when nothing changed', async () => {
-    const { server, getCurrentRoute, pressButton } = await renderEditor({ dogId: 'biscuit' });
+    const { server, getCurrentRoute } = await renderEditor({ dogId: 'biscuit' });
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(getCurrentRoute().name).toBe('Previous');
     expect(server.getWrites()).toEqual([]);
   });
 
   test('rejects notes over 200 characters', async () => {
-    const { server, pressButton } = await renderEditor({ dogId: 'biscuit' });
+    const { server } = await renderEditor({ dogId: 'biscuit' });
 
-    fillField('Notes', 'a'.repeat(201));
-    await pressButton('Save');
+    await fillField('Notes', 'a'.repeat(201));
+    await pressControl('Save');
 
     expect(screen.getByText('201/200')).toBeOnTheScreen();
     expect(server.getWrites()).toEqual([]);
   });
 
   test('keeps the values after a failed save', async () => {
-    const { pressButton } = await renderEditor({ dogId: 'biscuit', isOffline: true });
+    await renderEditor({ dogId: 'biscuit', isOffline: true });
 
-    fillField('Name', 'Cookie');
-    await pressButton('Save');
+    await fillField('Name', 'Cookie');
+    await pressControl('Save');
 
     expect(screen.getByText('No connection, try again')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Cookie');
   });
 
   test('asks before discarding changes', async () => {
-    const { pressButton } = await renderEditor({ dogId: 'biscuit' });
+    await renderEditor({ dogId: 'biscuit' });
 
-    fillField('Name', 'Cookie');
-    await pressButton('Back');
+    await fillField('Name', 'Cookie');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('is archived after a confirmation', async () => {
-    const { server, pressButton } = await renderEditor({ dogId: 'biscuit' });
+    const { server } = await renderEditor({ dogId: 'biscuit' });
 
-    await pressButton('Archive Biscuit');
-    await pressButton('Archive');
+    await pressControl('Archive Biscuit');
+    await pressControl('Archive');
 
     expect(server.getWrites()).toMatchObject([{ body: { archived: true } }]);
   });
 
   test('can be restored while archived', async () => {
     const snapshot = createSnapshot({ dogs: [createDog({ archived: true })] });
-    const { server, pressButton } = await renderEditor({ dogId: 'biscuit', snapshot });
+    const { server } = await renderEditor({ dogId: 'biscuit', snapshot });
 
-    await pressButton('Restore Biscuit');
+    await pressControl('Restore Biscuit');
 
     expect(server.getWrites()).toMatchObject([{ body: { archived: false } }]);
   });

@@ -3,6 +3,7 @@ import { createProblemResponse } from '../../../test/fakes/fakeServer';
 import { createDog, createHousehold, createMember } from '../../../test/fixtures/records';
 import { createSnapshot } from '../../../test/fixtures/snapshot';
 import { renderScreen } from '../../../test/renderScreen';
+import { pressButtons } from '../../../test/userActions';
 import { HouseholdScreen } from './HouseholdScreen';
 
 const NON_ADMIN_SNAPSHOT = createSnapshot({
@@ -10,10 +11,6 @@ const NON_ADMIN_SNAPSHOT = createSnapshot({
   members: [createMember({ role: 'member' }), createMember({ userId: 'sam', displayName: 'Sam' })],
 });
 const ARCHIVED_DOG_SNAPSHOT = createSnapshot({ dogs: [createDog({ archived: true })] });
-
-function pressButtons(...names) {
-  names.forEach(name => fireEvent.press(screen.getByRole('button', { name })));
-}
 
 describe('dogs', () => {
   test('opens the editor of a dog', async () => {

@@ -5,34 +5,31 @@ import { createNeighborPlan } from '../../../test/fixtures/planDetails';
 import { createPlan, createUser } from '../../../test/fixtures/records';
 import { createSnapshot } from '../../../test/fixtures/snapshot';
 import { renderScreen } from '../../../test/renderScreen';
+import { pressControl } from '../../../test/userActions';
 import { permissionRead } from '../../redux/slices/notificationsSlice';
 import { PlanEditorScreen } from './PlanEditorScreen';
 
 const CREATED = { status: 201, body: createPlan() };
 
 async function renderEditor(params = {}, snapshotOverrides = {}, options = {}) {
-  const context = await renderScreen(PlanEditorScreen, {
+  const fixture = await renderScreen(PlanEditorScreen, {
     params,
     snapshot: createSnapshot(snapshotOverrides),
     responses: { 'POST /plans': CREATED, 'PATCH /plans/plan-1': {}, 'DELETE /plans/plan-1': {} },
     ...options,
   });
-  async function pressControl(name, role = 'button') {
-    fireEvent.press(screen.getByRole(role, { name }));
-    await context.advanceClock();
-  }
   const getBodies = () =>
-    context.server
+    fixture.server
       .getWrites()
       .filter(({ route }) => route.includes('/plans'))
       .map(({ body }) => body);
-  return { ...context, pressControl, getBodies };
+  return { ...fixture, getBodies };
 }
 
 describe('a new plan', () => {
   test('saves the prefilled values and leaves', async () => {
     const params = { dogId: 'olive', startTime: '18:30', durationMin: 25 };
-    const { pressControl, getBodies, getCurrentRoute } = await renderEditor(params);
+    const { getBodies, getCurrentRoute } = await renderEditor(params);
 
     await pressControl('Save plan');
 
@@ -41,7 +38,7 @@ describe('a new plan', () => {
   });
 
   test('saves the start from the time picker', async () => {
-    const { pressControl, getBodies, platform } = await renderEditor();
+    const { getBodies, platform } = await renderEditor();
     await pressControl(/Start/);
     fireEvent(screen.UNSAFE_getByType(platform.TimePicker), 'confirm', '17:05');
 
@@ -51,7 +48,7 @@ describe('a new plan', () => {
   });
 
   test('saves the date from the calendar', async () => {
-    const { pressControl, getBodies } = await renderEditor({ date: '2027-01-08' });
+    const { getBodies } = await renderEditor({ date: '2027-01-08' });
     await pressControl(/Date/);
     await pressControl('Next month');
     await pressControl('Tuesday, February 2', 'radio');
@@ -62,7 +59,7 @@ describe('a new plan', () => {
   });
 
   test('omits the date once the plan repeats', async () => {
-    const { pressControl, getBodies } = await renderEditor({ date: '2027-01-08' });
+    const { getBodies } = await renderEditor({ date: '2027-01-08' });
     await pressControl('Repeat');
     fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'weekdays', 2);
     await pressControl('Done');
@@ -75,7 +72,7 @@ describe('a new plan', () => {
   });
 
   test('cannot be saved without a dog', async () => {
-    const { pressControl } = await renderEditor();
+    await renderEditor();
 
     await pressControl('Biscuit', 'checkbox');
 
@@ -93,7 +90,7 @@ describe('a new plan', () => {
   });
 
   test('asks before discarding changes', async () => {
-    const { pressControl, getCurrentRoute } = await renderEditor();
+    const { getCurrentRoute } = await renderEditor();
     await pressControl('Olive', 'checkbox');
 
     await pressControl('Back');
@@ -103,7 +100,7 @@ describe('a new plan', () => {
   });
 
   test('stays open when saving offline', async () => {
-    const { pressControl } = await renderEditor({}, {}, { isOffline: true });
+    await renderEditor({}, {}, { isOffline: true });
 
     await pressControl('Save plan');
 
@@ -111,7 +108,7 @@ describe('a new plan', () => {
   });
 
   test('leads to the dog editor when the household has no dog', async () => {
-    const { pressControl, getCurrentRoute } = await renderEditor({}, { dogs: [] });
+    const { getCurrentRoute } = await renderEditor({}, { dogs: [] });
 
     await pressControl('Add a dog');
 
@@ -124,8 +121,8 @@ describe('when one of two dogs is at the plan limit', () => {
     const editor = await renderEditor();
     editor.server.setResponseOnce('POST /plans', CREATED);
     editor.server.setResponseOnce('POST /plans', createProblemResponse(409, 'plan_limit'));
-    await editor.pressControl('Olive', 'checkbox');
-    await editor.pressControl('Save plan');
+    await pressControl('Olive', 'checkbox');
+    await pressControl('Save plan');
     return { ...editor, planIds: editor.getBodies().map(({ id }) => id) };
   }
 
@@ -138,7 +135,7 @@ describe('when one of two dogs is at the plan limit', () => {
   });
 
   test('a retry repeats the plan ids', async () => {
-    const { pressControl, server, planIds } = await savePartially();
+    const { server, planIds } = await savePartially();
 
     await pressControl('Save plan');
 
@@ -149,7 +146,7 @@ describe('when one of two dogs is at the plan limit', () => {
   });
 
   test('a retry applies a new start to the plan that was saved', async () => {
-    const { pressControl, server, platform, planIds } = await savePartially();
+    const { server, platform, planIds } = await savePartially();
     await pressControl(/Start/);
     fireEvent(screen.UNSAFE_getByType(platform.TimePicker), 'confirm', '09:00');
 
@@ -161,7 +158,7 @@ describe('when one of two dogs is at the plan limit', () => {
   });
 
   test('a retry deletes the plan of a dog that is no longer chosen', async () => {
-    const { pressControl, server, planIds } = await savePartially();
+    const { server, planIds } = await savePartially();
     await pressControl('Biscuit', 'checkbox');
 
     await pressControl('Save plan');
@@ -181,7 +178,7 @@ describe('a plan that overlaps', () => {
   });
 
   test('is not saved before the confirmation', async () => {
-    const { pressControl, getBodies } = await renderOverlap();
+    const { getBodies } = await renderOverlap();
 
     await pressControl('Save plan');
 
@@ -190,7 +187,7 @@ describe('a plan that overlaps', () => {
   });
 
   test('is saved after the confirmation', async () => {
-    const { pressControl, getBodies } = await renderOverlap();
+    const { getBodies } = await renderOverlap();
     await pressControl('Save plan');
 
     await pressControl('Save anyway');
@@ -199,7 +196,7 @@ describe('a plan that overlaps', () => {
   });
 
   test('needs no confirmation at a clear time', async () => {
-    const { pressControl, getBodies } = await renderOverlap();
+    const { getBodies } = await renderOverlap();
     await pressControl('Start at 8:30');
 
     await pressControl('Save plan');
@@ -212,7 +209,7 @@ describe('a saved plan', () => {
   const renderSavedPlan = () => renderEditor({ planId: 'plan-1' }, { plans: [createPlan()] });
 
   test('moves to another dog', async () => {
-    const { pressControl, server } = await renderSavedPlan();
+    const { server } = await renderSavedPlan();
     await pressControl('Olive', 'radio');
 
     await pressControl('Save plan');
@@ -226,7 +223,7 @@ describe('a saved plan', () => {
     ['still has it', {}],
     ['no longer has it', createProblemResponse(403, 'forbidden')],
   ])('is deleted after a confirmation when the server %s', async (_name, response) => {
-    const { pressControl, server, getCurrentRoute } = await renderSavedPlan();
+    const { server, getCurrentRoute } = await renderSavedPlan();
     server.setResponse('DELETE /plans/plan-1', response);
     await pressControl('Delete plan');
 
@@ -245,7 +242,7 @@ describe('a saved plan', () => {
   });
 
   test('is created again when saved after another member deleted it', async () => {
-    const { publishSnapshot, pressControl, server } = await renderSavedPlan();
+    const { publishSnapshot, server } = await renderSavedPlan();
     await pressControl('Olive', 'radio');
     await publishSnapshot(createSnapshot());
 

@@ -4,6 +4,7 @@ import { createDeferred } from '../../../test/fakes/fakeServer';
 import { createUser } from '../../../test/fixtures/records';
 import { createSnapshot } from '../../../test/fixtures/snapshot';
 import { renderScreen } from '../../../test/renderScreen';
+import { pressTexts } from '../../../test/userActions';
 import { Button } from '../../components/Button/Button';
 import { selectAppearance } from '../../redux/selectors/preferences';
 import { selectIsSignedOut } from '../../redux/selectors/session';
@@ -16,10 +17,6 @@ const QUIET_HOURS_SNAPSHOT = createSnapshot({
 
 function getSwitch(name) {
   return screen.getByRole('switch', { name });
-}
-
-function pressTexts(...texts) {
-  texts.forEach(text => fireEvent.press(screen.getByText(text)));
 }
 
 function pressSwitchTitle(title) {

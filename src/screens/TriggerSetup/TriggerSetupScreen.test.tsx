@@ -1,22 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createNeighbor, createNeighborDog } from '../../../test/fixtures/records';
+import { createNeighborWithDog } from '../../../test/fixtures/neighbors';
 import { createSnapshot } from '../../../test/fixtures/snapshot';
 import { renderScreen } from '../../../test/renderScreen';
 import { TriggerSetupScreen } from './TriggerSetupScreen';
 
-function createNeighborWithDog(name, distanceBand) {
-  return createNeighbor({
-    id: `${name}-household`,
-    distanceBand,
-    dogs: [createNeighborDog({ id: name, name })],
-  });
-}
-
 test('lists the dogs within 500 m, nearest first', async () => {
   const neighbors = [
-    createNeighborWithDog('Ace', '300to500'),
-    createNeighborWithDog('Zed', 'under100'),
-    createNeighborWithDog('Bo', 'over500'),
+    createNeighborWithDog('Ace', {}, '300to500'),
+    createNeighborWithDog('Zed', {}, 'under100'),
+    createNeighborWithDog('Bo', {}, 'over500'),
   ];
   await renderScreen(TriggerSetupScreen, { snapshot: createSnapshot({ neighbors }) });
 

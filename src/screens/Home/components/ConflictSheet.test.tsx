@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createDeferred, createProblemResponse } from '../../../../test/fakes/fakeServer';
 import { createNeighborWithDog } from '../../../../test/fixtures/neighbors';
 import {
@@ -11,6 +11,7 @@ import {
 } from '../../../../test/fixtures/records';
 import { createSnapshot } from '../../../../test/fixtures/snapshot';
 import { renderScreen } from '../../../../test/renderScreen';
+import { pressButtons } from '../../../../test/userActions';
 import { selectConflictPrompt, selectQueueEntries } from '../../../redux/selectors/queue';
 import { letDogsOut } from '../../../redux/thunks/stateChanges';
 import { ConflictSheet } from './ConflictSheet';
@@ -37,10 +38,6 @@ async function openSheet({ dogIds = ['biscuit'], ...options } = {}) {
   return { ...fixture, getEntries: () => selectQueueEntries(fixture.store.getState()) };
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 test('names the conflicting dog and its expected return', async () => {
   await openSheet();
 
@@ -65,7 +62,7 @@ test('says which of several dogs has the conflict', async () => {
 test('"Wait and remind me" queues a wait request', async () => {
   const { getEntries } = await openSheet();
 
-  pressButton('Wait and remind me');
+  pressButtons('Wait and remind me');
 
   expect(getEntries()).toMatchObject([{ kind: 'startWaiting', dogId: 'biscuit' }]);
 });
@@ -74,7 +71,7 @@ describe('"Ask them"', () => {
   test('closes the sheet and addresses the only household', async () => {
     const { getCurrentRoute, store } = await openSheet();
 
-    pressButton('Ask them');
+    pressButtons('Ask them');
 
     expect(getCurrentRoute()).toMatchObject({
       name: 'Messages',
@@ -86,8 +83,8 @@ describe('"Ask them"', () => {
   test('addresses the chosen one of several households', async () => {
     const { getCurrentRoute } = await openSheet({ snapshot: twoConflictsSnapshot });
 
-    pressButton('Ask them');
-    pressButton(/Luna House/);
+    pressButtons('Ask them');
+    pressButtons(/Luna House/);
 
     expect(getCurrentRoute().params).toEqual({ toHouseholdId: 'luna-household' });
   });
@@ -111,7 +108,7 @@ describe('while open', () => {
     await publishSnapshot(createSnapshot());
     expect(screen.getByText('Rex is marked inside')).toBeOnTheScreen();
 
-    pressButton('Let out');
+    pressButtons('Let out');
 
     expect(getEntries()).toMatchObject([{ kind: 'letOut', acknowledgedDogIds: [] }]);
   });
@@ -129,7 +126,7 @@ describe('while open', () => {
     const { publishSnapshot, getEntries } = await openSheet({ dogIds: ['biscuit', 'olive'] });
     await publishSnapshot(lunaTurnSnapshot);
 
-    pressButton('Wait and remind me');
+    pressButtons('Wait and remind me');
 
     expect(getEntries()).toMatchObject([{ kind: 'startWaiting', dogId: 'biscuit' }]);
   });
@@ -146,7 +143,7 @@ describe('while open', () => {
     const { publishSnapshot, getEntries } = await openSheet();
     await publishSnapshot(twoConflictsSnapshot);
 
-    pressButton('Go anyway');
+    pressButtons('Go anyway');
 
     expect(getEntries()).toMatchObject([{ acknowledgedDogIds: ['rex', 'luna'] }]);
   });
