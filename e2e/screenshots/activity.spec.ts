@@ -34,3 +34,11 @@ test('activity without data', async ({ server, openDevice }) => {
   await openHousehold(page, 'Activity');
   await captureScreen(page, 'activity-offline');
 });
+
+test('activity while loading', async ({ server, openDevice }) => {
+  const page = await openDevice(await createTestHousehold(server));
+  await page.route(`${server.url}/activity`, () => {});
+  await openHousehold(page, 'Activity');
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen(page, 'activity-loading');
+});

@@ -72,4 +72,8 @@ test('trigger setup after joining', async ({ server, openDevice }) => {
   await expect(page.getByText('Who does Luna react to?')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Luna reacts to Rex' }).click();
   await captureScreen(page, 'trigger-setup');
+  await updateDeviceSettings(page, { airplaneMode: true });
+  await page.getByRole('checkbox', { name: 'Luna reacts to Biscuit' }).click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'trigger-setup-error');
 });

@@ -51,6 +51,8 @@ test('e-mail code and new password', async ({ server, openDevice }) => {
   await captureOnText(page, 'Incorrect code', 'email-code-incorrect');
   await getField(page, '6-digit code').fill(await readEmailCode(server));
   await captureOnText(page, 'Set a new password', 'new-password');
+  await submitField(page, 'New password', 'short');
+  await captureOnText(page, 'Use at least', 'new-password-invalid');
 });
 
 test('first snapshot', async ({ server, openDevice }) => {
@@ -108,6 +110,8 @@ test('invitation sheet and adding a circle', async ({ server, openDevice }) => {
   await expectHome(page, 'Maya');
   await pressButtons(page, 'Enter a code');
   await captureOnText(page, 'Add a circle', 'add-circle');
+  await submitField(page, 'Circle code', 'K7MQ 4XPD');
+  await captureOnText(page, 'We couldn’t find that code', 'add-circle-error');
 });
 
 test('own invitation', async ({ server, openDevice }) => {

@@ -1,7 +1,7 @@
 import { createTestHousehold, logInAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { pressButtons } from '../support/controls';
-import { test } from '../support/fixtures';
+import { getField, pressButtons } from '../support/controls';
+import { test, updateDeviceSettings } from '../support/fixtures';
 import { openHousehold } from '../support/navigation';
 
 test.describe('street seed', () => {
@@ -60,4 +60,21 @@ test('a dog that is archived while its editor is open', async ({ server, openDev
   await maya.api.updateDog(maya.dogs.Biscuit.id, { archived: true });
   await page.getByRole('button', { name: 'Restore Biscuit' }).waitFor();
   await captureScreen(page, 'dog-editor-archived');
+});
+
+test('a household and its editors while offline', async ({ server, openDevice }) => {
+  const page = await openDevice(await createTestHousehold(server));
+  await openHousehold(page);
+  await updateDeviceSettings(page, { airplaneMode: true });
+  await captureScreen(page, 'household-offline');
+
+  await pressButtons(page, /^Biscuit, /);
+  await getField(page, 'Name').fill('Cookie');
+  await pressButtons(page, 'Save');
+  await captureScreen(page, 'dog-editor-error');
+
+  await pressButtons(page, 'Back', 'Discard', 'Name and home pin');
+  await getField(page, 'Household name').fill('Blue House');
+  await pressButtons(page, 'Save');
+  await captureScreen(page, 'household-editor-error');
 });

@@ -81,3 +81,12 @@ test('reports', async ({ server, openDevice }) => {
   await expect(page.getByText('Nothing to review')).toBeVisible();
   await captureScreen(page, 'reports-empty');
 });
+
+test('reports while loading', async ({ server, openDevice }) => {
+  const { maya } = await createThreeHouseholds(server);
+  const page = await openCircle(await openDevice(maya));
+  await page.route('**/reports', () => {});
+  await pressButtons(page, 'Manage circles', 'Reported messages');
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen(page, 'reports-loading');
+});

@@ -1,6 +1,6 @@
 import { createTestHousehold } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { pressButtons } from '../support/controls';
+import { pressButtons, submitField } from '../support/controls';
 import { test, updateDeviceSettings } from '../support/fixtures';
 
 const QUIET_HOURS = { quietStart: '22:00', quietEnd: '07:00' };
@@ -43,4 +43,13 @@ test('settings offline on iOS with a 12-hour clock', async ({ server, openDevice
   await captureScreen(page, 'settings-offline');
   await pressButtons(page, 'Sign out');
   await captureScreen(page, 'settings-sign-out');
+});
+
+test('a profile that cannot be saved', async ({ server, openDevice }) => {
+  const page = await openDevice(await createTestHousehold(server));
+  await pressButtons(page, 'Settings', /maya@example.com/);
+  await updateDeviceSettings(page, { airplaneMode: true });
+  await submitField(page, 'Display name', 'Maya L');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'settings-profile-error');
 });
