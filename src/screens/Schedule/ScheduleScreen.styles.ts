@@ -31,10 +31,10 @@ export const createTimelineStyles = (colors: ThemeColors) =>
     trailingShortcut: { flexShrink: 1, marginLeft: 'auto' },
   });
 
-export const SINGLE_SIZE = 28;
+export const SINGLE_AVATAR_SIZE = 28;
 
 export const blockAvatarsStyles = StyleSheet.create({
-  pair: { width: SINGLE_SIZE },
+  pair: { width: SINGLE_AVATAR_SIZE },
   second: { alignSelf: 'flex-end', marginTop: -4 },
 });
 
@@ -62,7 +62,7 @@ export const planBlockStyles = StyleSheet.create({
   times: { fontWeight: '500' },
 });
 
-export const LINE_HEIGHT = 22;
+export const AXIS_LINE_HEIGHT = 22;
 
 export const createTimeAxisStyles = (colors: ThemeColors) =>
   StyleSheet.create({
@@ -70,13 +70,13 @@ export const createTimeAxisStyles = (colors: ThemeColors) =>
       position: 'absolute',
       left: 0,
       right: 8,
-      height: LINE_HEIGHT,
+      height: AXIS_LINE_HEIGHT,
       flexDirection: 'row',
       alignItems: 'center',
     },
     label: {
       width: GUTTER_WIDTH - 2,
-      height: LINE_HEIGHT,
+      height: AXIS_LINE_HEIGHT,
       alignItems: 'center',
       justifyContent: 'center',
     },

@@ -1,20 +1,20 @@
 import { View } from 'react-native';
 import { DogAvatar } from '../../../components/DogAvatar/DogAvatar';
 import type { DogAppearance } from '../../../components/DogAvatar/DogFace';
-import { blockAvatarsStyles as styles, SINGLE_SIZE } from '../ScheduleScreen.styles';
+import { blockAvatarsStyles as styles, SINGLE_AVATAR_SIZE } from '../ScheduleScreen.styles';
 
-const PAIR_SIZE = 22;
+const PAIRED_AVATAR_SIZE = 22;
 
 /** The first dog, or the first two in the same width. */
 export function BlockAvatars({ dogs }: { dogs: DogAppearance[] }) {
   if (dogs.length === 1) {
-    return <DogAvatar dog={dogs[0]} size={SINGLE_SIZE} />;
+    return <DogAvatar dog={dogs[0]} size={SINGLE_AVATAR_SIZE} />;
   }
   return (
     <View style={styles.pair}>
-      <DogAvatar dog={dogs[0]} size={PAIR_SIZE} />
+      <DogAvatar dog={dogs[0]} size={PAIRED_AVATAR_SIZE} />
       <View style={styles.second}>
-        <DogAvatar dog={dogs[1]} size={PAIR_SIZE} />
+        <DogAvatar dog={dogs[1]} size={PAIRED_AVATAR_SIZE} />
       </View>
     </View>
   );

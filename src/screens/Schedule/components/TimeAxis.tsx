@@ -5,7 +5,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useStyles } from '../../../hooks/useTheme';
 import { MINUTE_MS, SECOND_MS } from '../../../utils/duration';
 import { containsInstant, type Interval } from '../../../utils/intervals';
-import { createTimeAxisStyles, LINE_HEIGHT } from '../ScheduleScreen.styles';
+import { AXIS_LINE_HEIGHT, createTimeAxisStyles } from '../ScheduleScreen.styles';
 import { getVerticalOffset, MAX_TIMELINE_FONT_SCALE } from '../timelineScale';
 import { useTimelineFormat } from '../useTimelineFormat';
 
@@ -22,7 +22,7 @@ interface AxisLineProps {
 const AxisLine = memo(({ offset, label, isNow = false }: AxisLineProps) => {
   const styles = useStyles(createTimeAxisStyles);
   return (
-    <View aria-hidden={!isNow} style={[styles.line, { top: offset - LINE_HEIGHT / 2 }]}>
+    <View aria-hidden={!isNow} style={[styles.line, { top: offset - AXIS_LINE_HEIGHT / 2 }]}>
       <View style={[styles.label, isNow && styles.nowLabel]}>
         <Text
           variant="tabLabel"
