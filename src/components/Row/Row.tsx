@@ -9,8 +9,8 @@ import { IconTile } from '../IconTile/IconTile';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 
-/** Below this window width, at the default text size, the value moves under the title. */
-const MIN_TRAILING_VALUE_WIDTH = 280;
+/** Below this window width, at the default text size, the title needs the whole line. */
+const MIN_FULL_LAYOUT_WIDTH = 280;
 
 export interface RowProps {
   title: string;
@@ -41,7 +41,7 @@ export function Row({
   isDestructive = false,
   accessibilityLabel,
 }: RowProps) {
-  const isNarrow = useIsNarrow(MIN_TRAILING_VALUE_WIDTH);
+  const isNarrow = useIsNarrow(MIN_FULL_LAYOUT_WIDTH);
   const valueText = value ? (
     <Text variant="detail" color="textMuted" style={!isNarrow && styles.trailingValue}>
       {value}
@@ -49,7 +49,11 @@ export function Row({
   ) : null;
   const content = (
     <>
-      {icon ? <IconTile icon={icon} color={isDestructive ? 'error' : 'primary'} /> : leading}
+      {icon && !isNarrow ? (
+        <IconTile icon={icon} color={isDestructive ? 'error' : 'primary'} />
+      ) : (
+        leading
+      )}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <Text variant="rowTitle" color={isDestructive ? 'error' : 'text'} style={styles.title}>

@@ -27,5 +27,13 @@ export const createDogChooserStyles = (colors: ThemeColors) =>
 
 export const reminderNoteStyles = StyleSheet.create({
   note: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 4 },
-  text: { flex: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 10,
+  },
+  text: { flexShrink: 1 },
 });

@@ -27,12 +27,14 @@ export function ReminderNote() {
   return (
     <View style={styles.note}>
       <Icon icon={noReminderReason ? BellOff : Bell} color="textMuted" size={18} />
-      <Text variant="caption" color="textMuted" style={styles.text}>
-        {noReminderReason ?? `We’ll remind you ${REMINDER_LEAD_TIME_MIN} minutes before.`}
-      </Text>
-      {noReminderReason !== undefined && (
-        <TextLink label="Settings" onPress={() => navigation.navigate('Settings')} />
-      )}
+      <View style={styles.content}>
+        <Text variant="caption" color="textMuted" style={styles.text}>
+          {noReminderReason ?? `We’ll remind you ${REMINDER_LEAD_TIME_MIN} minutes before.`}
+        </Text>
+        {noReminderReason !== undefined && (
+          <TextLink label="Settings" onPress={() => navigation.navigate('Settings')} />
+        )}
+      </View>
     </View>
   );
 }
