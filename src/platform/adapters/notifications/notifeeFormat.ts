@@ -81,7 +81,8 @@ export const FOREGROUND_SERVICE_NOTIFICATION: Notification = {
 export function encodeNotification(notification: AppNotification): Notification {
   const { id, title, body } = notification;
   // A press can start a new process, which knows only what the system stored.
-  const data = { appNotification: JSON.stringify(notification) };
+  // That outlasts an app update, so the key names the format version.
+  const data = { appNotificationV1: JSON.stringify(notification) };
   if (Platform.OS === 'ios') {
     return { id, title, body, data, ios: getIosOptions(notification) };
   }
@@ -91,6 +92,6 @@ export function encodeNotification(notification: AppNotification): Notification 
 
 /** Returns null for the foreground service's notification and for Android's group summaries. */
 export function decodeNotification(notification: Notification | undefined): AppNotification | null {
-  const json = notification?.data?.appNotification;
+  const json = notification?.data?.appNotificationV1;
   return typeof json === 'string' ? JSON.parse(json) : null;
 }

@@ -6,7 +6,7 @@ const notification = createAppNotification();
 
 function createDetail(actionId?) {
   return {
-    notification: { data: { appNotification: JSON.stringify(notification) } },
+    notification: { data: { appNotificationV1: JSON.stringify(notification) } },
     pressAction: actionId && { id: actionId },
   };
 }
