@@ -41,7 +41,7 @@ export function createRuntime(platform: AppPlatform, transport: Transport = {}):
       .catch(platform.crashReporter.reportError),
   );
 
-  function dispose() {
+  function disposeRuntime() {
     clearListeners();
     unsubscribePersistence();
     unsubscribeConnectivity();
@@ -53,5 +53,5 @@ export function createRuntime(platform: AppPlatform, transport: Transport = {}):
     persistence.dispose();
   }
 
-  return { platform, store, api, socket, ready, dispose };
+  return { platform, store, api, socket, ready, dispose: disposeRuntime };
 }
