@@ -62,15 +62,34 @@ func TestSuccessfulSignInsAreNotLimited(t *testing.T) {
 	assert.Equal(t, map[int]int{http.StatusOK: 12}, counts)
 }
 
-func TestIncorrectCodeAndCurrentPasswordCountAsFailedSignIns(t *testing.T) {
+func TestIncorrectCurrentPasswordCountsAsFailedSignIn(t *testing.T) {
 	t.Parallel()
 	user := testserver.New(t).CreateUser()
-	for range 5 {
-		user.VerifyCode(incorrectCode).RequireProblem(problem.IncorrectCode)
+	for range 10 {
 		setPassword(user, "incorrect-password", newPassword).RequireProblem(problem.IncorrectPassword)
 	}
 
 	user.LogIn(user.Email, testserver.Password).RequireProblem(problem.SignInRateLimit)
+}
+
+func TestIncorrectCodesAreLimitedTo10PerAccount(t *testing.T) {
+	t.Parallel()
+	user := testserver.New(t).CreateUser()
+	for range 10 {
+		user.VerifyCode(incorrectCode).RequireProblem(problem.IncorrectCode)
+	}
+
+	user.VerifyCode(user.ReceiveCode()).RequireProblem(problem.SignInRateLimit)
+}
+
+func TestPasswordCanBeResetAtLimitOfIncorrectPasswords(t *testing.T) {
+	t.Parallel()
+	user := testserver.New(t).CreateUser()
+	failLogIns(user, 10)
+
+	user.SignInWithCode()
+
+	setPassword(user, "", newPassword).RequireSuccess()
 }
 
 func TestFailedSignInsAreLimitedTo50PerIP(t *testing.T) {

@@ -55,7 +55,7 @@ func (s *Service) RequestEmailCode(ctx context.Context, clientIP string, request
 // VerifyEmailCode signs in with a one-time code, and creates the account of an unknown address.
 func (s *Service) VerifyEmailCode(ctx context.Context, clientIP string, request dto.VerifyEmailCodeRequest) (dto.Session, error) {
 	email := normalizeEmail(request.Email)
-	counters := newSignInCounters(email, clientIP)
+	counters := newSignInCounters(failedCodesPerEmail, email, clientIP)
 	matchedHash, err := s.matchSecret(ctx, counters, randomcode.Normalize(request.Code), func(tx *database.Tx) (*string, error) {
 		code, err := database.FindRow[model.EmailCode](selectValidCode(tx, email))
 		if code == nil {
@@ -68,6 +68,10 @@ func (s *Service) VerifyEmailCode(ctx context.Context, clientIP string, request 
 	}
 	return ratelimit.RunAttempt(ctx, s.DB, counters, problem.IncorrectCode, func(tx *database.Tx) (dto.Session, error) {
 		if err := consumeCode(tx, email, matchedHash); err != nil {
+			return dto.Session{}, err
+		}
+		// The password limit would otherwise refuse the new password that follows this sign-in.
+		if err := ratelimit.Reset(tx, failedPasswordsPerEmail.NewCounter(email)); err != nil {
 			return dto.Session{}, err
 		}
 		userID, isPasswordRevoked, err := s.verifyAccount(tx, email)

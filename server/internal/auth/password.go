@@ -48,7 +48,7 @@ func (s *Service) SignUp(ctx context.Context, clientIP string, request dto.SignU
 // LogIn signs in with a password.
 func (s *Service) LogIn(ctx context.Context, clientIP string, request dto.LoginRequest) (dto.Session, error) {
 	email := normalizeEmail(request.Email)
-	counters := newSignInCounters(email, clientIP)
+	counters := newSignInCounters(failedPasswordsPerEmail, email, clientIP)
 	matchedHash, err := s.matchPassword(ctx, counters, email, request.Password)
 	if err != nil {
 		return dto.Session{}, err
@@ -75,7 +75,7 @@ func (s *Service) SetPassword(ctx context.Context, caller authorization.Caller, 
 	if err != nil {
 		return err
 	}
-	counters := newSignInCounters(user.Email, clientIP)
+	counters := newSignInCounters(failedPasswordsPerEmail, user.Email, clientIP)
 	matchedHash, err := s.matchPassword(ctx, counters, user.Email, request.CurrentPassword)
 	if err != nil {
 		return err

@@ -25,11 +25,13 @@ import (
 const defaultAutoReturnMin = 30
 
 var (
-	failedSignInsPerEmail = ratelimit.Rule{Name: "failed-sign-ins-per-email", Limit: 10, Window: time.Hour, Code: problem.SignInRateLimit}
-	failedSignInsPerIP    = ratelimit.Rule{Name: "failed-sign-ins-per-ip", Limit: 50, Window: time.Hour, Code: problem.SignInRateLimit}
-	signUpsAndCodesPerIP  = ratelimit.Rule{Name: "sign-ups-and-codes-per-ip", Limit: 100, Window: time.Hour, Code: problem.SignUpRateLimit}
-	codesPerMinute        = ratelimit.Rule{Name: "codes-per-minute", Limit: 1, Window: time.Minute, Code: problem.CodeRateLimit}
-	codesPerDay           = ratelimit.Rule{Name: "codes-per-day", Limit: 10, Window: 24 * time.Hour, Code: problem.CodeRateLimit}
+	// Passwords and codes count separately, so that a user who has forgotten the password can still use a code.
+	failedPasswordsPerEmail = ratelimit.Rule{Name: "failed-passwords-per-email", Limit: 10, Window: time.Hour, Code: problem.SignInRateLimit}
+	failedCodesPerEmail     = ratelimit.Rule{Name: "failed-codes-per-email", Limit: 10, Window: time.Hour, Code: problem.SignInRateLimit}
+	failedSignInsPerIP      = ratelimit.Rule{Name: "failed-sign-ins-per-ip", Limit: 50, Window: time.Hour, Code: problem.SignInRateLimit}
+	signUpsAndCodesPerIP    = ratelimit.Rule{Name: "sign-ups-and-codes-per-ip", Limit: 100, Window: time.Hour, Code: problem.SignUpRateLimit}
+	codesPerMinute          = ratelimit.Rule{Name: "codes-per-minute", Limit: 1, Window: time.Minute, Code: problem.CodeRateLimit}
+	codesPerDay             = ratelimit.Rule{Name: "codes-per-day", Limit: 10, Window: 24 * time.Hour, Code: problem.CodeRateLimit}
 )
 
 // Service implements the operations on credentials and sessions.
@@ -88,8 +90,8 @@ func (s *Service) matchSecret(
 	return *hash, nil
 }
 
-func newSignInCounters(email, clientIP string) []ratelimit.Counter {
-	return []ratelimit.Counter{failedSignInsPerEmail.NewCounter(email), failedSignInsPerIP.NewCounter(clientIP)}
+func newSignInCounters(perEmail ratelimit.Rule, email, clientIP string) []ratelimit.Counter {
+	return []ratelimit.Counter{perEmail.NewCounter(email), failedSignInsPerIP.NewCounter(clientIP)}
 }
 
 func normalizeEmail(email string) string {

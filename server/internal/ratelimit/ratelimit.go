@@ -79,6 +79,11 @@ func Refund(tx *database.Tx, counters ...Counter) error {
 	return nil
 }
 
+// Reset deletes every event of counter.
+func Reset(tx *database.Tx, counter Counter) error {
+	return tx.Delete(&rateLimitEvent{}, "counter_key = ?", counter.key).Error
+}
+
 // RunAttempt runs body in a write transaction unless a counter is at its limit. Only failures
 // count: when body returns the Problem for failureCode, the transaction still commits, with one
 // event on every counter.
