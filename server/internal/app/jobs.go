@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"runtime/debug"
 	"time"
 
 	"github.com/go-co-op/gocron/v2"
@@ -48,9 +49,15 @@ func (a *App) scheduleJobs(ctx context.Context) (err error) {
 	scheduler, err := gocron.NewScheduler(gocron.WithGlobalJobOptions(
 		gocron.WithStartAt(gocron.WithStartImmediately()),
 		gocron.WithSingletonMode(gocron.LimitModeReschedule),
-		gocron.WithEventListeners(gocron.AfterJobRunsWithError(func(_ uuid.UUID, name string, err error) {
-			a.Logger.Error("job failed", "job", name, "error", err)
-		})),
+		gocron.WithEventListeners(
+			gocron.AfterJobRunsWithError(func(_ uuid.UUID, name string, err error) {
+				a.Logger.Error("job failed", "job", name, "error", err)
+			}),
+			// Without this listener, a panic in a job ends the process.
+			gocron.AfterJobRunsWithPanic(func(_ uuid.UUID, name string, value any) {
+				a.Logger.Error("panic", "job", name, "value", value, "stack", string(debug.Stack()))
+			}),
+		),
 	))
 	if err != nil {
 		return fmt.Errorf("create scheduler: %w", err)

@@ -12,7 +12,7 @@ type Cache[K comparable, V any] struct {
 	entries map[K]func() (V, error)
 }
 
-// Get returns the value of key, and calls load if there is none. It does not keep an error.
+// Get returns the value of key, and calls load if there is none. It keeps neither an error nor a panic.
 func (c *Cache[K, V]) Get(key K, load func() (V, error)) (V, error) {
 	c.mutex.Lock()
 	getValue, exists := c.entries[key]
@@ -25,10 +25,14 @@ func (c *Cache[K, V]) Get(key K, load func() (V, error)) (V, error) {
 	}
 	c.mutex.Unlock()
 
+	isLoaded := false
+	defer func() {
+		if !isLoaded {
+			c.Delete(key)
+		}
+	}()
 	value, err := getValue()
-	if err != nil {
-		c.Delete(key)
-	}
+	isLoaded = err == nil
 	return value, err
 }
 

@@ -29,6 +29,13 @@ func TestGetDoesNotKeepError(t *testing.T) {
 	assert.Equal(t, 2, getOrLoad(t, &cache, 2))
 }
 
+func TestGetDoesNotKeepPanic(t *testing.T) {
+	var cache Cache[string, int]
+	require.Panics(t, func() { _, _ = cache.Get("key", func() (int, error) { panic("read failed") }) })
+
+	assert.Equal(t, 2, getOrLoad(t, &cache, 2))
+}
+
 func TestClearDiscardsValue(t *testing.T) {
 	var cache Cache[string, int]
 	getOrLoad(t, &cache, 1)
