@@ -45,3 +45,14 @@ func TestBackupRefusesExistingDestination(t *testing.T) {
 	assert.ErrorIs(t, database.Backup(t.Context(), path, path), os.ErrExist)
 	assert.FileExists(t, path)
 }
+
+func TestOnlyOwnerCanReadDatabaseFiles(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+
+	for _, suffix := range []string{"", "-wal", "-shm"} {
+		info, err := os.Stat(server.Options.DatabasePath + suffix)
+		require.NoError(t, err)
+		assert.Equal(t, os.FileMode(0o600), info.Mode().Perm(), suffix)
+	}
+}

@@ -16,7 +16,7 @@ func Backup(ctx context.Context, sourcePath, destinationPath string) (err error)
 	}
 	defer func() { err = errors.Join(err, source.sqlDB.Close()) }()
 
-	destination, err := os.OpenFile(destinationPath, os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o600)
+	destination, err := os.OpenFile(destinationPath, os.O_WRONLY|os.O_CREATE|os.O_EXCL, privateFileMode)
 	if err != nil {
 		return fmt.Errorf("create destination: %w", err)
 	}

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"net/url"
+	"os"
 	"runtime"
 
 	"github.com/jonboulle/clockwork"
@@ -20,6 +21,8 @@ import (
 )
 
 const (
+	privateFileMode = 0o600
+
 	driverName    = "yardlight-sqlite"
 	commonOptions = "_foreign_keys=on&_busy_timeout=10000&_stmt_cache_size=256"
 	writerOptions = commonOptions + "&_journal_mode=WAL&_synchronous=FULL&_txlock=immediate&_secure_delete=on&_cache_size=-65536"
@@ -49,6 +52,9 @@ type connectionPool struct {
 
 // Open opens or creates the database at path and applies pending migrations.
 func Open(ctx context.Context, path string, clock clockwork.Clock) (*DB, error) {
+	if err := createPrivateFile(path); err != nil {
+		return nil, fmt.Errorf("create database file: %w", err)
+	}
 	writer, err := openPool(path, OpenWriter)
 	if err != nil {
 		return nil, fmt.Errorf("open writer on %s: %w", path, err)
@@ -76,6 +82,19 @@ func OpenWriter(path string) (*sql.DB, error) {
 // OpenReaders opens a pool of read-only connections to the database at path.
 func OpenReaders(path string) (*sql.DB, error) {
 	return openConnections(path, readerOptions, 2*runtime.GOMAXPROCS(0))
+}
+
+// createPrivateFile creates path for its owner only, unless it exists. SQLite would let every
+// user read it, and gives the -wal and -shm files the same mode.
+func createPrivateFile(path string) error {
+	file, err := os.OpenFile(path, os.O_WRONLY|os.O_CREATE|os.O_EXCL, privateFileMode)
+	if errors.Is(err, os.ErrExist) {
+		return nil
+	}
+	if err != nil {
+		return err
+	}
+	return file.Close()
 }
 
 func openConnections(path, options string, connectionCount int) (*sql.DB, error) {
