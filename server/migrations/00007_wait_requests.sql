@@ -5,8 +5,7 @@ CREATE TABLE wait_requests (
   created_at DATETIME NOT NULL,
   expires_at DATETIME NOT NULL,
   status TEXT NOT NULL,
-  turn_ends_at DATETIME,
-  cleared_by TEXT
+  turn_ends_at DATETIME
 );
 CREATE INDEX wait_requests_household_id ON wait_requests (household_id);
 CREATE INDEX wait_requests_deadline ON wait_requests (coalesce(turn_ends_at, expires_at));

@@ -92,6 +92,4 @@ type WaitRequest struct {
 	Status      WaitStatus
 	// TurnEndsAt is set only with WaitTurn, and is never after ExpiresAt.
 	TurnEndsAt *time.Time
-	// ClearedBy is set when the end of an outing unblocked the request.
-	ClearedBy *dto.EndReason
 }

@@ -63,8 +63,8 @@ func (q storedQueue) toDTO(index int, viewerHouseholdID string) dto.WaitRequest 
 			result.PrecedingDogIDs = append(result.PrecedingDogIDs, preceding.DogID)
 		}
 	}
-	if isOwn && request.Status != model.WaitQueued {
-		result.ClearedBy = request.ClearedBy
+	if isOwn && (request.Status == model.WaitTurn || request.Status == model.WaitLapsed) {
+		result.ClearedBy = new(q.getClearedBy(request))
 	}
 	return result
 }

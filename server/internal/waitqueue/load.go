@@ -2,6 +2,8 @@ package waitqueue
 
 import (
 	"fmt"
+	"slices"
+	"time"
 
 	"gorm.io/gorm"
 
@@ -11,12 +13,17 @@ import (
 	"yardlight/server/internal/model"
 )
 
+// autoReturnMargin covers a request that was created after a dog's deadline, but before the job or
+// the waiting phone had applied the auto-return.
+const autoReturnMargin = time.Minute
+
 // storedQueue is a queue with the dogs that decide it.
 type storedQueue struct {
 	queue
-	checker  conflict.Checker
-	dogsByID map[string]conflict.Dog
-	outDogs  []conflict.Dog
+	checker          conflict.Checker
+	dogsByID         map[string]conflict.Dog
+	outDogs          []conflict.Dog
+	autoReturnedDogs []conflict.Dog
 }
 
 // loadConnectedQueue loads every request that a change in householdID can affect: those in its
@@ -58,7 +65,8 @@ func findRequests(query *gorm.DB) ([]model.WaitRequest, error) {
 	return requests, nil
 }
 
-// loadQueue loads the waiting dogs, the dogs of householdIDs, and their neighbors' dogs that are out.
+// loadQueue loads the waiting dogs, the dogs of householdIDs, and their neighbors' dogs that have
+// been out since the oldest request.
 func loadQueue(tx *database.Tx, requests []model.WaitRequest, householdIDs []string) (storedQueue, error) {
 	if len(requests) == 0 {
 		return storedQueue{}, nil
@@ -68,8 +76,9 @@ func loadQueue(tx *database.Tx, requests []model.WaitRequest, householdIDs []str
 		waitingDogIDs[index] = request.DogID
 	}
 	dogs, err := conflict.LoadDogs(tx, `dogs.id IN ? OR household_id IN ?
-		OR (state = ? AND household_id IN (SELECT neighbor_id FROM neighbors WHERE neighbors.household_id IN ?))`,
-		waitingDogIDs, householdIDs, dto.StateOut, householdIDs)
+		OR (household_id IN (SELECT neighbor_id FROM neighbors WHERE neighbors.household_id IN ?)
+			AND (state = ? OR state_changed_at > ?))`,
+		waitingDogIDs, householdIDs, householdIDs, dto.StateOut, requests[0].CreatedAt.Add(-autoReturnMargin))
 	if err != nil {
 		return storedQueue{}, err
 	}
@@ -79,6 +88,9 @@ func loadQueue(tx *database.Tx, requests []model.WaitRequest, householdIDs []str
 	}
 
 	stored := storedQueue{checker: checker, dogsByID: map[string]conflict.Dog{}, outDogs: conflict.FilterDogs(dogs, conflict.Dog.IsOut)}
+	if stored.autoReturnedDogs, err = findAutoReturnedDogs(tx, dogs); err != nil {
+		return storedQueue{}, err
+	}
 	for _, dog := range dogs {
 		stored.dogsByID[dog.ID] = dog
 	}
@@ -92,6 +104,27 @@ func loadQueue(tx *database.Tx, requests []model.WaitRequest, householdIDs []str
 	return stored, nil
 }
 
+// findAutoReturnedDogs returns the dogs whose latest outing ended in an auto-return.
+func findAutoReturnedDogs(tx *database.Tx, dogs []conflict.Dog) ([]conflict.Dog, error) {
+	var dogIDs []string
+	err := tx.Table("dogs").Joins("JOIN outings ON outings.id = latest_outing_id").
+		Where("dogs.id IN ? AND end_reason = ?", conflict.ListIDs(dogs), dto.EndReasonAuto).Pluck("dog_id", &dogIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("list auto-returned dogs: %w", err)
+	}
+	return conflict.FilterDogs(dogs, func(dog conflict.Dog) bool { return slices.Contains(dogIDs, dog.ID) }), nil
+}
+
 func (q storedQueue) listBlockingDogs(dogID string) []conflict.Dog {
 	return q.checker.FindConflicts(q.dogsByID[dogID], q.outDogs)
+}
+
+// getClearedBy returns EndReasonAuto if nobody confirmed the return of a dog that request waited for.
+func (q storedQueue) getClearedBy(request model.WaitRequest) dto.EndReason {
+	for _, other := range q.checker.FindConflicts(q.dogsByID[request.DogID], q.autoReturnedDogs) {
+		if other.StateChangedAt.After(request.CreatedAt.Add(-autoReturnMargin)) {
+			return dto.EndReasonAuto
+		}
+	}
+	return dto.EndReasonManual
 }

@@ -11,21 +11,18 @@ import (
 	"yardlight/server/internal/notification"
 )
 
-const (
-	allClearIDPrefix = "wait:"
-	waitingIDPrefix  = "dog-waiting:"
-)
+const allClearIDPrefix = "wait:"
 
 // claimWaitingNotifications returns a notification for each dog that blocks a request and whose
 // outing has had none, and marks those outings. It names the dog that has waited longest.
 func claimWaitingNotifications(tx *database.Tx, stored storedQueue) ([]notification.Notification, error) {
 	var blockingDogs []conflict.Dog
-	waitingDogsByBlockingID := map[string]conflict.Dog{}
+	requestsByBlockingID := map[string]model.WaitRequest{}
 	for _, request := range stored.requests {
 		for _, blocking := range stored.listBlockingDogs(request.DogID) {
-			if _, isListed := waitingDogsByBlockingID[blocking.ID]; !isListed {
+			if _, isListed := requestsByBlockingID[blocking.ID]; !isListed {
 				blockingDogs = append(blockingDogs, blocking)
-				waitingDogsByBlockingID[blocking.ID] = stored.dogsByID[request.DogID]
+				requestsByBlockingID[blocking.ID] = request
 			}
 		}
 	}
@@ -36,14 +33,16 @@ func claimWaitingNotifications(tx *database.Tx, stored storedQueue) ([]notificat
 
 	var notifications []notification.Notification
 	for _, blocking := range claimedDogs {
-		waiting := waitingDogsByBlockingID[blocking.ID]
+		request := requestsByBlockingID[blocking.ID]
+		waiting := stored.dogsByID[request.DogID]
 		notifications = append(notifications, notification.Notification{
-			ID:                  waitingIDPrefix + blocking.LatestOutingID,
+			ID:                  formatWaitingIDPrefix(waiting.ID) + blocking.LatestOutingID,
 			Type:                dto.NotificationDogWaiting,
 			Title:               waiting.Name + " is waiting",
 			Body:                fmt.Sprintf("No rush. We’ll let them know when %s is back inside.", blocking.Name),
 			DogID:               blocking.ID,
 			OutingID:            blocking.LatestOutingID,
+			ExpiresAt:           request.ExpiresAt,
 			HouseholdIDs:        []string{blocking.HouseholdID},
 			NeighborHouseholdID: waiting.HouseholdID,
 		})
@@ -51,9 +50,15 @@ func claimWaitingNotifications(tx *database.Tx, stored storedQueue) ([]notificat
 	return notifications, nil
 }
 
-func newAllClearNotification(request model.WaitRequest, dogName string) notification.Notification {
+// formatWaitingIDPrefix starts with the waiting dog, so that one withdrawal covers every outing that it waits for.
+func formatWaitingIDPrefix(waitingDogID string) string {
+	return "dog-waiting:" + waitingDogID + ":"
+}
+
+func newAllClearNotification(stored storedQueue, request model.WaitRequest) notification.Notification {
+	dogName := stored.dogsByID[request.DogID].Name
 	body := fmt.Sprintf("It’s %s’s turn to go out.", dogName)
-	if request.ClearedBy != nil && *request.ClearedBy == dto.EndReasonAuto {
+	if stored.getClearedBy(request) == dto.EndReasonAuto {
 		body = fmt.Sprintf("The other dog is probably inside, but nobody confirmed it. Have a quick look before %s goes out.", dogName)
 	}
 	return notification.Notification{
@@ -62,6 +67,7 @@ func newAllClearNotification(request model.WaitRequest, dogName string) notifica
 		Title:        "All clear",
 		Body:         body,
 		DogID:        request.DogID,
+		ExpiresAt:    *request.TurnEndsAt,
 		HouseholdIDs: []string{request.HouseholdID},
 	}
 }

@@ -4,7 +4,6 @@ import (
 	"slices"
 	"time"
 
-	"yardlight/server/internal/dto"
 	"yardlight/server/internal/model"
 )
 
@@ -20,18 +19,17 @@ type queue struct {
 	canOverlap func(dogID, otherDogID string) bool
 }
 
-// advance updates every request's status and returns the requests that changed. endReason is
-// how an outing has just ended, or nil after any other event.
-func (q queue) advance(now time.Time, endReason *dto.EndReason) []model.WaitRequest {
+// advance updates every request's status and returns the requests that changed.
+func (q queue) advance(now time.Time) []model.WaitRequest {
 	previousStatuses := make([]model.WaitStatus, len(q.requests))
 	for index := range q.requests {
 		request := &q.requests[index]
 		previousStatuses[index] = request.Status
 		switch {
 		case q.isBlocked(request.DogID):
-			request.Status, request.TurnEndsAt, request.ClearedBy = model.WaitBlocked, nil, nil
+			request.Status, request.TurnEndsAt = model.WaitBlocked, nil
 		case request.Status == model.WaitBlocked:
-			request.Status, request.ClearedBy = model.WaitQueued, endReason
+			request.Status = model.WaitQueued
 		case request.Status == model.WaitTurn && !request.TurnEndsAt.After(now):
 			request.Status, request.TurnEndsAt = model.WaitLapsed, nil
 		case request.Status == model.WaitTurn && q.conflictsWithOlderTurn(index):

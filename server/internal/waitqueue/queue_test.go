@@ -51,8 +51,8 @@ func checkRandomHistories(t *testing.T, checkRequest func(t *rapid.T, request mo
 			"unblock all":   func(*rapid.T) { clear(isBlocked) },
 			"link":          func(t *rapid.T) { isLinked[drawDogID(t)+drawDogID(t)] = true },
 			"": func(t *rapid.T) {
-				q.advance(now, nil)
-				require.Empty(t, q.advance(now, nil), "expected a second advance to change nothing")
+				q.advance(now)
+				require.Empty(t, q.advance(now), "expected a second advance to change nothing")
 				for index, request := range q.requests {
 					require.Equal(t, isBlocked[request.DogID], request.Status == model.WaitBlocked)
 					checkRequest(t, request, listConflictingStatuses(request, q.requests[:index]), listConflictingStatuses(request, q.requests[index+1:]))
@@ -89,7 +89,7 @@ func TestRequestWaitsForOlderConflictingRequestThatIsItselfQueued(t *testing.T) 
 		canOverlap: func(a, b string) bool { return a == "second" || b == "second" },
 	}
 
-	q.advance(startTime, nil)
+	q.advance(startTime)
 
 	assert.Equal(t, model.WaitTurn, q.requests[0].Status)
 	assert.Equal(t, model.WaitQueued, q.requests[2].Status)

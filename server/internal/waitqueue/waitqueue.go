@@ -77,12 +77,15 @@ func (s *Service) ProcessDeadlines(ctx context.Context) error {
 	})
 }
 
-// DeleteRequest deletes the request of dogID, if it has one. The caller must then replace the
-// DogStatus version of the dog's neighborhood and advance the queue.
+// DeleteRequest deletes any request of dogID with its undelivered notifications. The caller must
+// then replace the DogStatus version of the dog's neighborhood and advance the queue.
 func DeleteRequest(tx *database.Tx, dogID string) error {
 	result := tx.Delete(&model.WaitRequest{DogID: dogID})
 	if result.Error != nil || result.RowsAffected == 0 {
 		return result.Error
+	}
+	if err := notification.Withdraw(tx, formatWaitingIDPrefix(dogID)); err != nil {
+		return err
 	}
 	return withdrawAllClear(tx, dogID)
 }
