@@ -16,7 +16,7 @@ var (
 		"Princess Marshmallow Fluffkins", "Pepper", "Ziggy", "Hazel", "Murphy", "Noodle", "Scout", "Winnie",
 		"Captain Archibald Thunderpaws", "Tofu", "Banjo", "Mabel", "Gus", "Pickle", "Indigo", "Maple",
 	}
-	fullSurnames  = []string{"Abernathy", "Castellanos", "Featherstone", "Ito", "Montgomery", "Nakamura", "Vanderbilt-Oyelaran"}
+	fullSurnames  = []string{"Abernathy", "Castellano", "Featherstone", "Ito", "Montgomery", "Nakamura", "Vanderbilt-Oyelaran"}
 	fullEarShapes = []string{"floppy", "pointed", "folded"}
 	fullCoats     = []string{"golden", "brown", "black", "white", "gray", "patched"}
 )
