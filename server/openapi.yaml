@@ -43,7 +43,7 @@ components:
           format: date-time
           type: string
         householdIds:
-          description: Every member household, the caller's included.
+          description: Every member household, the caller's included, longest-standing first.
           items:
             type: string
           type: array
@@ -662,6 +662,9 @@ components:
           type: string
         id:
           type: string
+        misPress:
+          description: It ended in under 15 seconds, and counts in no statistic.
+          type: boolean
         overlapOverridden:
           type: boolean
         overlapped:
@@ -678,6 +681,7 @@ components:
         - householdId
         - startedAt
         - autoReturnAt
+        - misPress
         - overlapOverridden
         - overlapped
       type: object
@@ -862,7 +866,7 @@ components:
           format: date-time
           type: string
         id:
-          description: "A notification replaces an earlier one or a local reminder with this id: own-dog:{dogId}, still-out:{outingId}, wait:{dogId}, plan:{planId}:{YYYY-MM-DD}."
+          description: "A notification replaces an earlier one or a local reminder with this id: own-dog:{dogId}, still-out:{outingId}, wait:{dogId}, plan:{planId}:{YYYY-MM-DD}. For type nearbyDogOut it is nearby-dog:{dogId}, and for type message it ends with the message's id."
           type: string
         outingId:
           description: That dog's open outing.
@@ -915,13 +919,18 @@ components:
     Report:
       additionalProperties: false
       properties:
+        isDirect:
+          description: The message was sent to one household.
+          type: boolean
         message:
           $ref: "#/components/schemas/Message"
+          description: Without a recipient, which would identify the reporter.
         reportCount:
           format: int64
           type: integer
       required:
         - message
+        - isDirect
         - reportCount
       type: object
     ReportPage:
@@ -1308,7 +1317,7 @@ components:
             type: string
           type: array
         clearedBy:
-          description: "Own requests that were told only: how the last conflicting outing ended."
+          description: "Own requests that were told only: auto if any conflicting dog was auto-returned during the wait, otherwise manual."
           enum:
             - manual
             - auto

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"yardlight/server/internal/dto"
 	"yardlight/server/test/testserver"
@@ -37,6 +38,28 @@ func TestActivityCountsOwnCalmAndOverlappedOutingsWithoutMisPresses(t *testing.T
 	expected := dto.OutingCounts{CalmCount: 2, OverlappedCount: 1}
 	assert.Equal(t, expected, activity.Week)
 	assert.Equal(t, dto.ActivityDay{Date: "2027-01-11", OutingCounts: expected}, activity.Days[6])
+}
+
+func TestActivityCountsOpenOutingFrom15Seconds(t *testing.T) {
+	t.Parallel()
+	f := newDogFixture(t)
+	f.letOutAndAdvance(f.olive, 14*time.Second)
+	require.Zero(t, readActivity(f.home.Admin).Week)
+
+	f.server.Clock.Advance(time.Second)
+
+	assert.Equal(t, 1, readActivity(f.home.Admin).Week.CalmCount)
+}
+
+func TestOutingUnder15SecondsIsListedAsMisPress(t *testing.T) {
+	t.Parallel()
+	for duration, expected := range map[time.Duration]bool{14 * time.Second: true, 15 * time.Second: false} {
+		f := newDogFixture(t)
+
+		f.completeOuting(f.olive, duration)
+
+		assert.Equal(t, expected, readLatestOuting(f.olive).MisPress, duration)
+	}
 }
 
 func TestActivityWeeksStartAtLocalMidnightAcrossClockChange(t *testing.T) {

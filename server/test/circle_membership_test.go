@@ -144,6 +144,16 @@ func TestDepartingOrganizerIsSucceededByLongestStandingHousehold(t *testing.T) {
 	assert.Equal(t, first.ID, readCircles(server, second)[0].OrganizerHouseholdID)
 }
 
+func TestCircleListsLongestStandingHouseholdFirst(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	third, second, first := server.CreateHousehold(0), server.CreateHousehold(50), server.CreateHousehold(100)
+
+	first.CreateCircle(second, third)
+
+	assert.Equal(t, []string{first.ID, second.ID, third.ID}, readCircles(server, third)[0].HouseholdIDs)
+}
+
 func TestEmptyCircleIsDeleted(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)

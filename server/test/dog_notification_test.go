@@ -69,6 +69,15 @@ func TestNearbyAlertReachesOnlyHouseholdsWithin500M(t *testing.T) {
 	assert.Empty(t, far.Owner.ListPushes())
 }
 
+func TestNearbyAlertIDNamesDog(t *testing.T) {
+	t.Parallel()
+	f := newDogFixture(t)
+
+	f.rex.LetOut()
+
+	assert.Equal(t, "nearby-dog:"+f.rex.ID, requireOnePush(t, f.home.Admin, dto.NotificationNearbyDogOut).ID)
+}
+
 func TestHouseholdInTwoSharedCirclesIsListedAndAlertedOnce(t *testing.T) {
 	t.Parallel()
 	f := newDogFixture(t)

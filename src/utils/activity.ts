@@ -1,10 +1,7 @@
 import type { Outing, OutingCounts } from '../types/api';
-import { formatDuration, MINUTE_MS, SECOND_MS } from './duration';
+import { formatDuration, MINUTE_MS } from './duration';
 import { formatCount } from './text';
 import { convertInstantToWallClock } from './timeZone';
-
-/** A shorter outing is an accidental press. The server's counts use the same threshold. */
-const MIN_OUTING_DURATION_MS = 15 * SECOND_MS;
 
 export interface OutingDay {
   /** YYYY-MM-DD */
@@ -50,16 +47,11 @@ export function formatOverlapShare(clusterCount: number, totalCount: number): st
   return clusterCount === 2 ? 'Both overlaps' : `All ${clusterCount} overlaps`;
 }
 
-/** Returns null while the outing is open. */
-function getDurationMs({ startedAt, endedAt }: Outing): number | null {
-  return endedAt ? Date.parse(endedAt) - Date.parse(startedAt) : null;
-}
-
-export function formatOutingDuration(outing: Outing): string {
-  const durationMs = getDurationMs(outing);
-  if (durationMs === null) {
+export function formatOutingDuration({ startedAt, endedAt }: Outing): string {
+  if (!endedAt) {
     return 'out now';
   }
+  const durationMs = Date.parse(endedAt) - Date.parse(startedAt);
   return durationMs < MINUTE_MS ? 'under 1 min' : formatDuration(durationMs);
 }
 
@@ -67,8 +59,7 @@ export function formatOutingDuration(outing: Outing): string {
 export function groupOutingsByDay(outings: Outing[], timeZone: string): OutingDay[] {
   const days = new Map<string, OutingDay>();
   for (const outing of outings) {
-    const durationMs = getDurationMs(outing);
-    if (durationMs === null || durationMs >= MIN_OUTING_DURATION_MS) {
+    if (!outing.misPress) {
       const { date } = convertInstantToWallClock(Date.parse(outing.startedAt), timeZone);
       const day = days.get(date) ?? { date, outings: [] };
       day.outings.push(outing);

@@ -12,7 +12,7 @@ type Circle struct {
 	OrganizerHouseholdID string    `json:"organizerHouseholdId"`
 	RadiusM              int       `json:"radiusM"`
 	CreatedAt            time.Time `json:"createdAt"`
-	HouseholdIDs         []string  `json:"householdIds" doc:"Every member household, the caller's included."`
+	HouseholdIDs         []string  `json:"householdIds" doc:"Every member household, the caller's included, longest-standing first."`
 	InviteCode           string    `json:"inviteCode,omitempty" doc:"Organizer household only."`
 	InviteURL            string    `json:"inviteUrl,omitempty" doc:"Organizer household only."`
 }

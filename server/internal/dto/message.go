@@ -55,7 +55,8 @@ type CreateMessageRequest struct {
 
 // Report is a reported message as the organizer sees it. It never names a reporter.
 type Report struct {
-	Message     Message `json:"message"`
+	Message     Message `json:"message" doc:"Without a recipient, which would identify the reporter."`
+	IsDirect    bool    `json:"isDirect" doc:"The message was sent to one household."`
 	ReportCount int     `json:"reportCount"`
 }
 

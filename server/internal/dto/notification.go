@@ -43,7 +43,7 @@ type RegisterDeviceRequest struct {
 // PushPayload is one notification for one device.
 type PushPayload struct {
 	DeliveryID string           `json:"deliveryId" doc:"Unique per payload; the device acknowledges it."`
-	ID         string           `json:"id" doc:"A notification replaces an earlier one or a local reminder with this id: own-dog:{dogId}, still-out:{outingId}, wait:{dogId}, plan:{planId}:{YYYY-MM-DD}."`
+	ID         string           `json:"id" doc:"A notification replaces an earlier one or a local reminder with this id: own-dog:{dogId}, still-out:{outingId}, wait:{dogId}, plan:{planId}:{YYYY-MM-DD}. For type nearbyDogOut it is nearby-dog:{dogId}, and for type message it ends with the message's id."`
 	Type       NotificationType `json:"type"`
 	Title      string           `json:"title"`
 	Body       string           `json:"body"`

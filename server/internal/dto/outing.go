@@ -85,7 +85,7 @@ type WaitRequest struct {
 	BlockingDogIDs  []string   `json:"blockingDogIds" doc:"Conflicting dogs that are out."`
 	PrecedingDogIDs []string   `json:"precedingDogIds" doc:"Conflicting dogs ahead in the queue, the next one first."`
 	TurnEndsAt      *time.Time `json:"turnEndsAt,omitempty" doc:"Present during the 2 minutes after the household was told that it is clear."`
-	ClearedBy       *EndReason `json:"clearedBy,omitempty" doc:"Own requests that were told only: how the last conflicting outing ended."`
+	ClearedBy       *EndReason `json:"clearedBy,omitempty" doc:"Own requests that were told only: auto if any conflicting dog was auto-returned during the wait, otherwise manual."`
 }
 
 // Outing is one period outside of a dog in the caller's household.
@@ -98,6 +98,7 @@ type Outing struct {
 	AutoReturnAt      time.Time  `json:"autoReturnAt"`
 	EndedAt           *time.Time `json:"endedAt,omitempty"`
 	EndReason         *EndReason `json:"endReason,omitempty"`
+	MisPress          bool       `json:"misPress" doc:"It ended in under 15 seconds, and counts in no statistic."`
 	OverlapOverridden bool       `json:"overlapOverridden"`
 	Overlapped        bool       `json:"overlapped" doc:"A dog with a conflict in either direction was out at the same time."`
 }

@@ -91,7 +91,10 @@ func (s *Service) ListReports(ctx context.Context, caller authorization.Caller, 
 	rows, nextCursor, err := s.readPage(ctx, caller, circleID, encodedCursor, findReportedRows)
 	reports := make([]dto.Report, len(rows))
 	for index, row := range rows {
-		reports[index] = dto.Report{Message: row.toDTO(), ReportCount: row.ReportCount}
+		message := row.toDTO()
+		// The recipient of a direct message would identify the reporter.
+		message.ToHouseholdID, message.ToHouseholdName = nil, ""
+		reports[index] = dto.Report{Message: message, IsDirect: row.ToHouseholdID != nil, ReportCount: row.ReportCount}
 	}
 	return dto.ReportPage{Items: reports, NextCursor: nextCursor}, err
 }

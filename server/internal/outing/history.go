@@ -35,10 +35,12 @@ func (s *Service) List(ctx context.Context, caller authorization.Caller, encoded
 	})
 }
 
-// ListSince returns the outings of householdID that started at or after since, without mis-presses.
+// ListSince returns the outings of householdID that started at or after since, without mis-presses
+// and the open outings that could still become one.
 func ListSince(tx *database.Tx, householdID string, since time.Time) ([]dto.Outing, error) {
 	var outings []dto.Outing
 	err := selectHistory(tx, householdID).Where("started_at >= ? AND NOT mis_press", since.UTC()).
+		Where("ended_at IS NOT NULL OR started_at <= ?", tx.Now.Add(-minOutingDuration)).
 		Order("started_at, id").Find(&outings).Error
 	if err != nil {
 		return nil, fmt.Errorf("list outings of household %s since %s: %w", householdID, since, err)

@@ -31,6 +31,14 @@ test('retries a failed load', async () => {
   expect(screen.getByText('2 reports')).toBeOnTheScreen();
 });
 
+test('labels the report of a direct message as private', async () => {
+  await renderReports({
+    body: { items: [{ message: createMessage(), isDirect: true, reportCount: 1 }] },
+  });
+
+  expect(screen.getByText(/Private message/)).toBeOnTheScreen();
+});
+
 test('shows the empty state after the last report is dismissed', async () => {
   const { server, advanceClock } = await renderReports(ONE_REPORT);
   server.setResponse('DELETE /messages/message-1/report', {});

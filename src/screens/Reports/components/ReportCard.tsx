@@ -27,17 +27,17 @@ interface ReportCardProps {
   onResolved(): Promise<void>;
 }
 
-export function ReportCard({ report: { message, reportCount }, onResolved }: ReportCardProps) {
+export function ReportCard({ report, onResolved }: ReportCardProps) {
+  const { message, isDirect, reportCount } = report;
   const styles = useStyles(createStyles);
   const { formatInstant } = useFormatTime();
   const now = useNow(MINUTE_MS);
   const { runWrite, isBusy, errorMessage } = useWrite();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { senderName, text } = getMessageContent(message);
-  // The recipient of a direct message is left out, because it would identify the reporter.
   const details = [
     message.fromHouseholdName,
-    message.toHouseholdId && 'Private message',
+    isDirect && 'Private message',
     `${formatMessageDay(message, now)}, ${formatInstant(message.createdAt)}`,
   ];
 
