@@ -15,6 +15,7 @@ import { Touchable } from '../components/Touchable/Touchable';
 import type { ThemeColors } from '../constants/colors';
 import { GAP, RADIUS } from '../constants/layout';
 import { useStyles } from '../hooks/useTheme';
+import { ContentFade } from './ContentFade';
 import type { TabParamList } from './types';
 
 const TAB_ICONS: Record<string, LucideIcon> = {
@@ -33,6 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, GAP) }]}
     >
+      <ContentFade />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;

@@ -6,6 +6,9 @@ import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { styles } from './Header.styles';
 
+/** A longer name would be truncated on a small phone. */
+const MAX_LARGE_TITLE_LENGTH = 18;
+
 interface TabHeaderProps {
   /** The small line above the title. */
   caption: string;
@@ -23,7 +26,12 @@ export function TabHeader({ caption, title, onTitlePress, children }: TabHeaderP
         {caption}
       </Text>
       <View style={styles.titleLine}>
-        <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          numberOfLines={2}
+          style={styles.title}
+        >
           {title}
         </Text>
         {onTitlePress && <Icon icon={ChevronDown} size={22} />}
