@@ -29,6 +29,17 @@ function layOutTimeline() {
 }
 
 describe('the timeline', () => {
+  test('keeps its offset when a scroll event arrives while it is hidden', async () => {
+    await renderSchedule();
+    layOutTimeline();
+
+    fireEvent.scroll(screen.getByTestId('timeline'), {
+      nativeEvent: { contentOffset: { y: 0 }, layoutMeasurement: { height: 0 } },
+    });
+
+    expect(screen.queryByText('Next at 8:00')).not.toBeOnTheScreen();
+  });
+
   test('opens the editor for an own plan', async () => {
     const { getCurrentRoute } = await renderSchedule();
 

@@ -25,7 +25,12 @@ export function useTimelineScroll(schedule: DaySchedule) {
 
   const scrollViewProps: ScrollViewProps = {
     scrollEventThrottle: 100,
-    onScroll: event => setOffset(event.nativeEvent.contentOffset.y),
+    onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+      // A throttled event can arrive once another screen hides this one. It then reports zeros.
+      if (layoutMeasurement.height > 0) {
+        setOffset(contentOffset.y);
+      }
+    },
     onLayout: event => setViewportHeight(event.nativeEvent.layout.height),
     // scrollTo has no effect until the content has a size.
     onContentSizeChange: () => scrollViewRef.current?.scrollTo({ y: offset, animated: false }),
