@@ -24,6 +24,16 @@ func TestSocketWithInvalidTokenClosesAsUnauthenticated(t *testing.T) {
 	assert.Equal(t, closeUnauthenticated, socket.ReadCloseCode())
 }
 
+func TestTokenWithLineBreakIsUnauthenticated(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	socket := server.DialSocket()
+
+	socket.WriteFrame(dto.ClientFrame{Type: dto.FrameAuthenticate, Token: server.CreateUser().Token + "\n"})
+
+	assert.Equal(t, closeUnauthenticated, socket.ReadCloseCode())
+}
+
 func TestSocketMustAuthenticateWithFirstFrame(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)

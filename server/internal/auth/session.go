@@ -5,6 +5,7 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
@@ -56,7 +57,9 @@ func (s *Service) LogOut(ctx context.Context, caller authorization.Caller) error
 // verifyToken returns the session id in token.
 func (s *Service) verifyToken(token string) (string, error) {
 	var claims jwt.RegisteredClaims
-	if _, err := tokenParser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.JWTSecret, nil }); err != nil {
+	_, err := tokenParser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.JWTSecret, nil })
+	// Base64 decoding skips line breaks, which would give one token unlimited keys in sessionIDsByToken.
+	if err != nil || strings.ContainsAny(token, "\r\n") {
 		return "", problem.New(problem.Unauthenticated)
 	}
 	return claims.ID, nil
@@ -106,7 +109,7 @@ func (s *Service) createSession(tx *database.Tx, userID string, passwordResetUnt
 // revokeSessions deletes the sessions that match the SQL condition with their devices, and closes their sockets.
 func (s *Service) revokeSessions(tx *database.Tx, condition string, args ...any) error {
 	var sessions []model.Session
-	if err := tx.Raw("DELETE FROM sessions WHERE "+condition+" RETURNING id, user_id", args...).Scan(&sessions).Error; err != nil {
+	if err := tx.Raw("DELETE FROM sessions WHERE "+condition+" RETURNING id, user_id", args...).Find(&sessions).Error; err != nil {
 		return fmt.Errorf("delete sessions where %s: %w", condition, err)
 	}
 	var sessionIDs, userIDs []string
