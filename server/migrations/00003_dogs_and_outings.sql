@@ -56,7 +56,8 @@ CREATE TABLE outings (
 );
 CREATE UNIQUE INDEX outings_open_dog_id ON outings (dog_id) WHERE ended_at IS NULL;
 CREATE INDEX outings_open_auto_return_at ON outings (auto_return_at) WHERE ended_at IS NULL;
-CREATE INDEX outings_dog_id_ended_at ON outings (dog_id, end_reason, ended_at)
+-- The last two columns let the expected return read no table rows, which lie on different pages.
+CREATE INDEX outings_dog_id_ended_at ON outings (dog_id, end_reason, ended_at, started_at, mis_press)
   WHERE end_reason IS NOT NULL AND NOT mis_press;
 CREATE INDEX outings_household_id_started_at ON outings (household_id, started_at, id);
 CREATE INDEX outings_started_by ON outings (started_by);

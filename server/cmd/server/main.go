@@ -10,6 +10,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -23,7 +24,12 @@ import (
 	"yardlight/server/internal/notification"
 )
 
-const bcryptCost = 12
+const (
+	bcryptCost = 12
+	// The live heap is small beside the garbage of GORM's statements, so Go's default of 100
+	// collects every few dozen writes.
+	gcPercent = 200
+)
 
 var errUsage = errors.New(`usage: server <command>
 
@@ -32,6 +38,7 @@ var errUsage = errors.New(`usage: server <command>
   openapi               print the OpenAPI document`)
 
 func main() {
+	debug.SetGCPercent(gcPercent)
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := runCommand(ctx, os.Args[1:], env.ToMap(os.Environ()), os.Stdout)
 	stop()

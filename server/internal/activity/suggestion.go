@@ -119,7 +119,7 @@ func listPlannedIntervals(tx *database.Tx, dog conflict.Dog, now time.Time) ([]d
 		SELECT start_time, duration_min, time_zone
 		FROM plans JOIN households ON households.id = household_id
 		WHERE dog_id IN ? AND repeat <> ?`,
-		conflict.ListIDs(checker.FindOverlaps(dog, neighborDogs)), dto.RepeatNone).Scan(&plans).Error
+		conflict.ListIDs(checker.FindOverlaps(dog, neighborDogs)), dto.RepeatNone).Find(&plans).Error
 	if err != nil {
 		return nil, err
 	}

@@ -43,7 +43,7 @@ func LoadDogs(tx *database.Tx, condition string, args ...any) ([]Dog, error) {
 			(SELECT json_group_array(circle_id) FROM circle_members WHERE household_id = households.id) AS circle_ids
 		FROM dogs JOIN households ON households.id = household_id
 		WHERE NOT archived AND (`+condition+`)
-		ORDER BY dogs.created_at, dogs.rowid`, args...).Scan(&dogs).Error
+		ORDER BY dogs.created_at, dogs.rowid`, args...).Find(&dogs).Error
 	if err != nil {
 		return nil, fmt.Errorf("list dogs where %s: %w", condition, err)
 	}

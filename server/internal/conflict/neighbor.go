@@ -19,13 +19,14 @@ func SelectNeighbors(tx *database.Tx, householdID string) *gorm.DB {
 	return tx.Table("households").Where("id IN (SELECT neighbor_id FROM neighbors WHERE household_id = ?)", householdID)
 }
 
-// ListNearbyHouseholdIDs returns the neighbors within dto.CircleRadiusM of household.
-func ListNearbyHouseholdIDs(tx *database.Tx, household model.Household) ([]string, error) {
+// ListNearbyHouseholdIDs returns the households of query, from SelectNeighbors, within
+// dto.CircleRadiusM of household.
+func ListNearbyHouseholdIDs(query *gorm.DB, household model.Household) ([]string, error) {
 	var neighbors []struct {
 		ID string
 		Pin
 	}
-	if err := SelectNeighbors(tx, household.ID).Select("id", "home_lat", "home_lng").Find(&neighbors).Error; err != nil {
+	if err := query.Select("id", "home_lat", "home_lng").Find(&neighbors).Error; err != nil {
 		return nil, fmt.Errorf("list pins of the neighbors of household %s: %w", household.ID, err)
 	}
 	var nearbyIDs []string

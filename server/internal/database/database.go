@@ -23,16 +23,18 @@ import (
 const (
 	privateFileMode = 0o600
 
-	driverName    = "yardlight-sqlite"
-	commonOptions = "_foreign_keys=on&_busy_timeout=10000&_stmt_cache_size=256"
+	driverName = "yardlight-sqlite"
+	// SQLite needs no mutex per connection, because database/sql already holds one.
+	commonOptions = "_foreign_keys=on&_busy_timeout=10000&_stmt_cache_size=256&_mutex=no"
 	writerOptions = commonOptions + "&_journal_mode=WAL&_synchronous=FULL&_txlock=immediate&_secure_delete=on&_cache_size=-65536"
 	readerOptions = commonOptions + "&mode=ro"
 )
 
 func init() {
 	sql.Register(driverName, &sqlite3.SQLiteDriver{ConnectHook: func(conn *sqlite3.SQLiteConn) error {
-		// This keeps the journal of a savepoint out of temporary files. It has no connection option.
-		_, err := conn.Exec("PRAGMA temp_store = MEMORY", nil)
+		// Neither has a connection option. The first keeps the journal of a savepoint out of temporary
+		// files. The second, in pages, makes fewer writes wait for a checkpoint.
+		_, err := conn.Exec("PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 4000", nil)
 		return err
 	}})
 }

@@ -7,7 +7,7 @@ import (
 	"gorm.io/gorm"
 )
 
-// Tx is one transaction.
+// Tx is one transaction. End a raw query with Find: GORM's Scan also formats the statement for a log.
 type Tx struct {
 	*gorm.DB
 	// Now is the transaction's start in UTC. SQLite compares times as text, so store only UTC.

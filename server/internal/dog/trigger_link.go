@@ -69,7 +69,7 @@ func ListTriggerLinks(tx *database.Tx, householdID string) ([]dto.TriggerLink, e
 		JOIN trigger_links ON from_dog_id = from_dog.id
 		JOIN dogs to_dog ON to_dog.id = to_dog_id
 		WHERE from_dog.household_id = ? AND NOT from_dog.archived AND NOT to_dog.archived
-		ORDER BY trigger_links.rowid`, householdID).Scan(&links).Error
+		ORDER BY trigger_links.rowid`, householdID).Find(&links).Error
 	if err != nil {
 		return nil, fmt.Errorf("list trigger links of household %s: %w", householdID, err)
 	}

@@ -18,7 +18,7 @@ const selectOwnStates = `
 // Load returns the state of dogID for its own household.
 func Load(tx *database.Tx, dogID string) (dto.DogState, error) {
 	var state dto.DogState
-	if err := tx.Raw(selectOwnStates+" WHERE dogs.id = ?", dogID).Scan(&state).Error; err != nil {
+	if err := tx.Raw(selectOwnStates+" WHERE dogs.id = ?", dogID).Find(&state).Error; err != nil {
 		return state, fmt.Errorf("load state of dog %s: %w", dogID, err)
 	}
 	return state, nil
@@ -38,7 +38,7 @@ func NewConflictError(tx *database.Tx, dogID string) error {
 // ListOwn returns the states of householdID's dogs for that household.
 func ListOwn(tx *database.Tx, householdID string) ([]dto.DogState, error) {
 	var states []dto.DogState
-	if err := tx.Raw(selectOwnStates+" WHERE dogs.household_id = ?", householdID).Scan(&states).Error; err != nil {
+	if err := tx.Raw(selectOwnStates+" WHERE dogs.household_id = ?", householdID).Find(&states).Error; err != nil {
 		return nil, fmt.Errorf("list dog states of household %s: %w", householdID, err)
 	}
 	return states, nil
@@ -50,7 +50,7 @@ func ListOutInCircle(tx *database.Tx, circleID string) ([]dto.DogState, error) {
 	err := tx.Raw(`
 		SELECT id AS dog_id, state, state_changed_at, expected_return_at
 		FROM circle_members JOIN dogs USING (household_id) WHERE circle_id = ? AND state = ?`,
-		circleID, dto.StateOut).Scan(&states).Error
+		circleID, dto.StateOut).Find(&states).Error
 	if err != nil {
 		return nil, fmt.Errorf("list dogs that are out in circle %s: %w", circleID, err)
 	}

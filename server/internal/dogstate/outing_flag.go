@@ -16,7 +16,7 @@ func ClaimOutingFlag(tx *database.Tx, column string, dogs []conflict.Dog) ([]con
 	}
 	var claimedIDs []string
 	statement := fmt.Sprintf("UPDATE outings SET %[1]s = TRUE WHERE dog_id IN ? AND ended_at IS NULL AND NOT %[1]s RETURNING dog_id", column)
-	if err := tx.Raw(statement, conflict.ListIDs(dogs)).Scan(&claimedIDs).Error; err != nil {
+	if err := tx.Raw(statement, conflict.ListIDs(dogs)).Find(&claimedIDs).Error; err != nil {
 		return nil, fmt.Errorf("set %s of %d outings: %w", column, len(dogs), err)
 	}
 	return conflict.FilterDogs(dogs, func(dog conflict.Dog) bool { return slices.Contains(claimedIDs, dog.ID) }), nil

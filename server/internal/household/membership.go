@@ -93,7 +93,7 @@ func ListMembers(tx *database.Tx, household model.Household) ([]dto.Member, erro
 		FROM memberships JOIN users ON users.id = user_id
 		WHERE household_id = ?
 		ORDER BY joined_at, memberships.rowid`,
-		household.AdminUserID, dto.RoleAdmin, dto.RoleMember, household.ID).Scan(&members).Error
+		household.AdminUserID, dto.RoleAdmin, dto.RoleMember, household.ID).Find(&members).Error
 	if err != nil {
 		return nil, fmt.Errorf("list members of household %s: %w", household.ID, err)
 	}

@@ -37,7 +37,7 @@ func (s *Service) ReplaceVersionsForHousehold(tx *database.Tx, householdID strin
 func (s *Service) replaceCircleVersions(tx *database.Tx, condition string, args ...any) error {
 	var circleIDs []string
 	err := tx.Raw("SELECT id FROM circles WHERE id IN (SELECT circle_id FROM messages WHERE "+condition+")", args...).
-		Scan(&circleIDs).Error
+		Find(&circleIDs).Error
 	if err != nil {
 		return fmt.Errorf("list circles with messages where %s: %w", condition, err)
 	}

@@ -78,7 +78,7 @@ func findVisibleRows(tx *database.Tx, viewer viewer, cursor pagination.Cursor) (
 }
 
 func findPageRows(query *gorm.DB, cursor pagination.Cursor) (rows []messageRow, err error) {
-	err = pagination.SelectPage(query, cursor, "messages.created_at", "messages.id").Scan(&rows).Error
+	err = pagination.SelectPage(query, cursor, "messages.created_at", "messages.id").Find(&rows).Error
 	return rows, err
 }
 

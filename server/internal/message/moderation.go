@@ -108,7 +108,7 @@ func (s *Service) updateMessage(
 		var message moderatedMessage
 		err := tx.Raw(`
 			SELECT *, EXISTS (SELECT 1 FROM message_reports WHERE message_id = id AND NOT dismissed) AS has_open_report
-			FROM messages WHERE id = ?`, messageID).Scan(&message).Error
+			FROM messages WHERE id = ?`, messageID).Find(&message).Error
 		if err != nil {
 			return fmt.Errorf("load message %s: %w", messageID, err)
 		}

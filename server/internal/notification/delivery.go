@@ -67,7 +67,7 @@ func findDueDeliveries(tx *database.Tx, replaySessionIDs []string, acknowledged 
 		"now":              tx.Now,
 		"replaySessionIDs": jsonArray[string](replaySessionIDs),
 		"planReminder":     dto.NotificationPlanReminder,
-	}).Scan(&deliveries).Error
+	}).Find(&deliveries).Error
 	if err != nil {
 		return nil, err
 	}

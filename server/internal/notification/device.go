@@ -57,7 +57,7 @@ func (s *Service) UpdatePushEnabled(tx *database.Tx, userIDs []string) error {
 		UPDATE users SET push_enabled = NOT push_enabled
 		WHERE id IN (SELECT value FROM json_each(?))
 			AND push_enabled <> EXISTS (SELECT 1 FROM push_devices WHERE user_id = users.id)
-		RETURNING id`, jsonArray[string](userIDs)).Scan(&changedIDs).Error
+		RETURNING id`, jsonArray[string](userIDs)).Find(&changedIDs).Error
 	if err != nil {
 		return fmt.Errorf("update push_enabled of %d users: %w", len(userIDs), err)
 	}
@@ -72,7 +72,7 @@ func (s *Service) UpdatePushEnabled(tx *database.Tx, userIDs []string) error {
 // deleteDevices deletes the devices that match the SQL condition.
 func (s *Service) deleteDevices(tx *database.Tx, condition string, args ...any) error {
 	var userIDs []string
-	if err := tx.Raw("DELETE FROM push_devices WHERE "+condition+" RETURNING user_id", args...).Scan(&userIDs).Error; err != nil {
+	if err := tx.Raw("DELETE FROM push_devices WHERE "+condition+" RETURNING user_id", args...).Find(&userIDs).Error; err != nil {
 		return fmt.Errorf("delete devices where %s: %w", condition, err)
 	}
 	return s.UpdatePushEnabled(tx, userIDs)

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"yardlight/server/internal/database"
@@ -103,34 +104,30 @@ func DeleteExpired(tx *database.Tx) error {
 	return tx.Delete(&model.Notification{}, "expires_at <= ?", tx.Now).Error
 }
 
-// findRecipients skips a household that would get only a nearbyDogOut within its window, which on
-// a busy street is almost every household of a let-out.
+// ExcludeAlertedHouseholds narrows a query on households to those that Store could send a
+// nearbyDogOut. On a busy street, that saves loading almost every neighbor.
+func ExcludeAlertedHouseholds(households *gorm.DB, now time.Time) *gorm.DB {
+	return households.Where("NOT EXISTS (SELECT 1 FROM nearby_alert_windows WHERE household_id = households.id AND ends_at > ?)", now)
+}
+
 func findRecipients(tx *database.Tx, notifications []Notification) (map[string][]recipient, error) {
-	var nearbyIDs, otherIDs jsonArray[string]
+	var householdIDs jsonArray[string]
 	for _, notification := range notifications {
-		if notification.Type == dto.NotificationNearbyDogOut {
-			nearbyIDs = append(nearbyIDs, notification.HouseholdIDs...)
-		} else {
-			otherIDs = append(otherIDs, notification.HouseholdIDs...)
-		}
+		householdIDs = append(householdIDs, notification.HouseholdIDs...)
 	}
-	if len(nearbyIDs)+len(otherIDs) == 0 {
+	if len(householdIDs) == 0 {
 		return nil, nil
 	}
+
 	var recipients []recipient
 	err := tx.Raw(`
-		SELECT session_id, user_id, household_id, coalesce(ends_at > @now, FALSE) AS has_nearby_window,
+		SELECT session_id, user_id, household_id, coalesce(ends_at > ?, FALSE) AS has_nearby_window,
 			notify_nearby, notify_messages, notify_plans, time_zone, quiet_start, quiet_end
 		FROM memberships
 		JOIN push_devices USING (user_id)
 		JOIN users ON users.id = user_id
 		LEFT JOIN nearby_alert_windows USING (household_id)
-		WHERE household_id IN (
-			SELECT value FROM json_each(@otherIDs)
-			UNION ALL
-			SELECT value FROM json_each(@nearbyIDs)
-			WHERE NOT EXISTS (SELECT 1 FROM nearby_alert_windows WHERE household_id = value AND ends_at > @now))`,
-		map[string]any{"now": tx.Now, "nearbyIDs": nearbyIDs, "otherIDs": otherIDs}).Scan(&recipients).Error
+		WHERE household_id IN (SELECT value FROM json_each(?))`, tx.Now, householdIDs).Find(&recipients).Error
 	if err != nil {
 		return nil, fmt.Errorf("list devices for %d notifications: %w", len(notifications), err)
 	}

@@ -31,7 +31,8 @@ func (s *Service) notifyLetOut(tx *database.Tx, press press, outing model.Outing
 	if err != nil {
 		return err
 	}
-	nearbyIDs, err := conflict.ListNearbyHouseholdIDs(tx, press.household)
+	neighbors := notification.ExcludeAlertedHouseholds(conflict.SelectNeighbors(tx, dog.HouseholdID), tx.Now)
+	nearbyIDs, err := conflict.ListNearbyHouseholdIDs(neighbors, press.household)
 	if err != nil {
 		return err
 	}

@@ -110,7 +110,7 @@ func List(tx *database.Tx, viewerHouseholdID string, householdIDs []string) ([]d
 func (s *Service) DeleteExpired(tx *database.Tx) error {
 	var householdIDs []string
 	oldestDate := tx.Now.AddDate(0, 0, -retentionDays).Format(time.DateOnly)
-	if err := tx.Raw("DELETE FROM plans WHERE date < ? RETURNING household_id", oldestDate).Scan(&householdIDs).Error; err != nil {
+	if err := tx.Raw("DELETE FROM plans WHERE date < ? RETURNING household_id", oldestDate).Find(&householdIDs).Error; err != nil {
 		return fmt.Errorf("delete plans before %s: %w", oldestDate, err)
 	}
 	slices.Sort(householdIDs)

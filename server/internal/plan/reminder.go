@@ -62,7 +62,7 @@ func (s *Service) storeReminderBatch(tx *database.Tx) (planCount int, err error)
 	err = tx.Raw(`
 		SELECT plans.*, dogs.name AS dog_name, archived, time_zone
 		FROM plans JOIN dogs ON dogs.id = dog_id JOIN households ON households.id = plans.household_id
-		WHERE next_reminder_at <= ? LIMIT ?`, tx.Now, reminderBatchSize).Scan(&plans).Error
+		WHERE next_reminder_at <= ? LIMIT ?`, tx.Now, reminderBatchSize).Find(&plans).Error
 	if err != nil {
 		return 0, fmt.Errorf("list plans with a due reminder: %w", err)
 	}

@@ -95,7 +95,7 @@ func loadPlans(tx *database.Tx, caller authorization.Caller) ([]dto.Plan, error)
 	if ownHousehold == nil {
 		return []dto.Plan{}, err
 	}
-	nearbyIDs, err := conflict.ListNearbyHouseholdIDs(tx, *ownHousehold)
+	nearbyIDs, err := conflict.ListNearbyHouseholdIDs(conflict.SelectNeighbors(tx, ownHousehold.ID), *ownHousehold)
 	if err != nil {
 		return nil, err
 	}

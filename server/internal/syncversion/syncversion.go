@@ -60,7 +60,7 @@ func (r *Replacer) ReplaceForCircle(tx *database.Tx, circleID string, sections .
 
 // ReplaceForNeighborhood records a change that householdID and the households of all its circles see.
 func (r *Replacer) ReplaceForNeighborhood(tx *database.Tx, householdID string, sections ...Section) error {
-	if err := r.ReplaceForHousehold(tx, householdID, sections...); err != nil {
+	if err := updateVersions(tx, sections, "households", "id = ?", householdID); err != nil {
 		return err
 	}
 	err := updateVersions(tx, sections, "circles", "id IN (SELECT circle_id FROM circle_members WHERE household_id = ?)", householdID)
@@ -68,8 +68,10 @@ func (r *Replacer) ReplaceForNeighborhood(tx *database.Tx, householdID string, s
 		return err
 	}
 	return r.signalAfterCommit(tx, `
+		SELECT user_id FROM memberships WHERE household_id = +?1
+		UNION ALL
 		SELECT user_id FROM neighbors JOIN memberships ON memberships.household_id = neighbor_id
-		WHERE neighbors.household_id = +?`, householdID)
+		WHERE neighbors.household_id = +?1`, householdID)
 }
 
 // signalAfterCommit reads the user ids as one value, and removes duplicates only after the

@@ -55,7 +55,7 @@ func (s *Service) replaceAuthorVersions(tx *database.Tx, userID string) error {
 		SELECT household_id FROM plans WHERE created_by = @userID
 		UNION
 		SELECT household_id FROM trigger_links JOIN dogs ON dogs.id = from_dog_id WHERE created_by = @userID`,
-		sql.Named("userID", userID)).Scan(&householdIDs).Error
+		sql.Named("userID", userID)).Find(&householdIDs).Error
 	if err != nil {
 		return fmt.Errorf("list households with records of user %s: %w", userID, err)
 	}
