@@ -77,3 +77,10 @@ test('trigger setup after joining', async ({ server, openDevice }) => {
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'trigger-setup-error');
 });
+
+test('QR code', async ({ server, openDevice }) => {
+  const { maya } = await createLinkedNeighbors(server);
+  const page = await openCircle(await openDevice(maya));
+  await pressButtons(page, 'Show QR code');
+  await captureScreen(page, 'circle-qr-code');
+});

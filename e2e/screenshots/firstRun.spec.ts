@@ -142,3 +142,19 @@ test('household editor as member, then removal', async ({ server, openDevice }) 
   await maya.api.removeMember(maya.household.id, sam.userId);
   await captureOnText(page, 'The admin removed you', 'onboarding-removed');
 });
+
+test('unreadable storage', async ({ openDevice }) => {
+  const page = await openDevice();
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = key => {
+      if (key.includes('/storage/')) {
+        throw new Error(`getItem failed for key ${key}`);
+      }
+      return null;
+    };
+    window.reportError = () => {};
+  });
+  await page.reload();
+  await page.getByText('We can’t open your saved data yet').waitFor();
+  await captureScreen(page, 'restoring-error');
+});

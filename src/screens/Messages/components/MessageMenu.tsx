@@ -14,7 +14,7 @@ import {
   createDeleteConfirmation,
   createHideConfirmation,
   createReportConfirmation,
-} from '../confirmations';
+} from '../../../components/ConfirmSheet/messageConfirmations';
 
 interface MessageMenuProps {
   circle: Circle;

@@ -19,7 +19,7 @@ import type { Report } from '../../../types/api';
 import { MINUTE_MS } from '../../../utils/duration';
 import { formatMessageDay, getMessageContent } from '../../../utils/messageThread';
 import { formatCount } from '../../../utils/text';
-import { createDeleteConfirmation } from '../../Messages/confirmations';
+import { createDeleteConfirmation } from '../../../components/ConfirmSheet/messageConfirmations';
 import { createStyles } from '../ReportsScreen.styles';
 
 interface ReportCardProps {

@@ -1,5 +1,5 @@
-import type { Confirmation } from '../../components/ConfirmSheet/ConfirmButtons';
-import { showToast } from '../../components/Toast/showToast';
+import type { Confirmation } from './ConfirmButtons';
+import { showToast } from '../Toast/showToast';
 import type { Message } from '../../types/api';
 
 export function createHideConfirmation({ id }: Message): Confirmation {
